@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { text } from './fields';
+import { ruleMessage } from './language';
+import { profile } from './profile';
+import { defineRoute } from './route';
+
+const emailMessage = ruleMessage({
+  en: 'Enter an e-mail address such as name@example.org.',
+  de: 'Gib eine E-Mail-Adresse wie name@example.org ein.',
+});
+export const email = z
+  .string(emailMessage)
+  .trim()
+  .toLowerCase()
+  .max(254, emailMessage)
+  .regex(/^[^\s@\p{C}]+@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u, emailMessage);
+
+const newPasswordMessage = ruleMessage({
+  en: 'Choose a password of 8–200 characters.',
+  de: 'Wähle ein Passwort mit 8–200 Zeichen.',
+});
+export const newPassword = z
+  .string(newPasswordMessage)
+  .min(8, newPasswordMessage)
+  .max(200, newPasswordMessage);
+
+const passwordMessage = ruleMessage({ en: 'Enter your password.', de: 'Gib dein Passwort ein.' });
+export const password = z.string(passwordMessage).min(1, passwordMessage).max(200, passwordMessage);
+
+export const displayName = text(2, 30);
+
+export const signedIn = z.object({ token: z.string(), profile });
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const register = defineRoute({
+  method: 'POST',
+  path: '/auth/register',
+  summary: 'Create an account and a session',
+  access: 'public',
+  body: z.object({ email, password: newPassword, displayName }),
+  response: signedIn,
+});
+
+export const login = defineRoute({
+  method: 'POST',
+  path: '/auth/login',
+  summary: 'Open a session with e-mail and password',
+  access: 'public',
+  body: z.object({ email, password }),
+  response: signedIn,
+});
+
+export const logout = defineRoute({
+  method: 'POST',
+  path: '/auth/logout',
+  summary: 'End this session',
+  access: 'user',
+  allowBanned: true,
+});
+
+export const getMe = defineRoute({
+  method: 'GET',
+  path: '/me',
+  summary: 'The signed-in profile',
+  access: 'user',
+  response: profile,
+});
