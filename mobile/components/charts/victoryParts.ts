@@ -1,0 +1,1 @@
+export { VictoryArea, VictoryAxis, VictoryBar, VictoryChart, VictoryLine } from 'victory-native';
