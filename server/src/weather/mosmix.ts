@@ -1,19 +1,16 @@
 import { SaxesParser } from 'saxes';
 import { timeInput } from '@petri/contract/fields';
 import { startOfHour } from '@petri/contract/weather';
-import {
-  stationForecast,
-  usedElements,
-  type MosmixProduct,
-  type MosmixStation,
-  type StationResult,
-} from './mosmixStation';
+import { FileRefused, quoted } from '../importing/errors';
+import type { ImportReport } from '../importing/report';
+import { stationForecast, usedElements, type MosmixProduct, type MosmixStation } from './mosmixStation';
+import type { PointForecast } from './series';
 
 /** Real files have 247 time steps, 7 levels and at most 3 kB between two tags. */
 const limits = { timeSteps: 1000, depth: 32, bytesBetweenTags: 2 ** 20 } as const;
 
 function readTime(text: string): number {
-  if (!timeInput.safeParse(text).success) throw new Error(`"${text.slice(0, 40)}" is not an ISO 8601 time.`);
+  if (!timeInput.safeParse(text).success) throw new FileRefused(`${quoted(text)} is not an ISO 8601 time.`);
   return Date.parse(text);
 }
 
@@ -23,9 +20,12 @@ const localName = (name: string): string => name.slice(name.indexOf(':') + 1);
 const newStation = (): MosmixStation => ({ id: '', name: '', coordinates: '', elements: new Map() });
 
 /** Reads MOSMIX KML station by station, holding one at a time. Throws where the file as a whole is unusable. */
-export async function* readMosmix(bytes: AsyncIterable<Buffer>): AsyncGenerator<StationResult> {
+export async function* readMosmix(
+  bytes: AsyncIterable<Buffer>,
+  report: ImportReport,
+): AsyncGenerator<PointForecast> {
   const product: MosmixProduct = { issuer: null, issuedAt: null, times: [], missingSign: '-' };
-  const finished: StationResult[] = [];
+  const finished: PointForecast[] = [];
   let station = newStation();
   let element = '';
   let text = '';
@@ -39,29 +39,33 @@ export async function* readMosmix(bytes: AsyncIterable<Buffer>): AsyncGenerator<
       DefaultUndefSign: (sign: string) => (product.missingSign = sign),
       TimeStep: (step: string) => {
         const time = readTime(step);
-        if (time !== startOfHour(time)) throw new Error(`The time step ${step} is not on the hour.`);
+        if (time !== startOfHour(time)) throw new FileRefused(`The time step ${step} is not on the hour.`);
         if (product.times.push(time) > limits.timeSteps)
-          throw new Error(`More than ${limits.timeSteps} time steps.`);
+          throw new FileRefused(`More than ${limits.timeSteps} time steps.`);
       },
-      name: (id: string) => (station.id = id.slice(0, 20)),
+      name: (id: string) => (station.id = id),
       description: (name: string) => (station.name = name),
       coordinates: (coordinates: string) => (station.coordinates = coordinates),
       value: (values: string) => usedElements.has(element) && station.elements.set(element, values),
       Placemark: () => {
-        if (product.times.length === 0) throw new Error('This is no MOSMIX forecast: it has no time steps.');
-        finished.push(stationForecast(station, product));
+        if (product.times.length === 0)
+          throw new FileRefused('This is no MOSMIX forecast: it has no time steps.');
+        report.attempt(`station ${quoted(station.id)}`, () =>
+          finished.push(stationForecast(station, product)),
+        );
       },
     }),
   );
 
   const parser = new SaxesParser();
   parser.on('error', (error) => {
-    throw new Error(`The KML is cut off or damaged at line ${error.message}`);
+    throw new FileRefused(`The KML is cut off or damaged at line ${error.message}`);
   });
   parser.on('text', (part) => (text += part));
   parser.on('cdata', (part) => (text += part));
   parser.on('opentag', ({ name, attributes }) => {
-    if (++depth > limits.depth) throw new Error(`The KML is nested more than ${limits.depth} levels deep.`);
+    if (++depth > limits.depth)
+      throw new FileRefused(`The KML is nested more than ${limits.depth} levels deep.`);
     [text, bytesSinceTag] = ['', 0];
     if (localName(name) === 'Placemark') station = newStation();
     if (localName(name) === 'Forecast') {
@@ -76,7 +80,7 @@ export async function* readMosmix(bytes: AsyncIterable<Buffer>): AsyncGenerator<
   for await (const chunk of bytes) {
     bytesSinceTag += chunk.length;
     if (bytesSinceTag > limits.bytesBetweenTags)
-      throw new Error('The KML holds more than 1 MB between two tags.');
+      throw new FileRefused('The KML holds more than 1 MB between two tags.');
     parser.write(chunk.toString('latin1'));
     yield* finished.splice(0);
   }

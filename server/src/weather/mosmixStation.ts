@@ -1,5 +1,6 @@
 import { hourMs } from '@petri/contract/berlinTime';
 import { latitude, longitude } from '@petri/contract/fields';
+import { RowSkipped } from '../importing/errors';
 import { byMeasure, plausible, type Measure, type PointForecast } from './series';
 
 /** The MOSMIX element behind each measure, and the way from its unit to ours. */
@@ -28,8 +29,6 @@ export interface MosmixStation {
   elements: Map<string, string>;
 }
 
-export type StationResult = { point: PointForecast } | { station: string; problem: string };
-
 /** "BAD MUENSTER-EBERNBURG" becomes "Bad Muenster-Ebernburg", and a letter that the publisher lost "?". */
 function readableName(name: string): string | null {
   const mended = name
@@ -39,18 +38,17 @@ function readableName(name: string): string | null {
   return mended.replace(/(?<=[\p{L}?])\p{Lu}/gu, (letter) => letter.toLowerCase()) || null;
 }
 
-export function stationForecast(station: MosmixStation, product: MosmixProduct): StationResult {
-  const refused = (problem: string): StationResult => ({ station: `station ${station.id}`, problem });
+export function stationForecast(station: MosmixStation, product: MosmixProduct): PointForecast {
   const [lng = NaN, lat = NaN] = station.coordinates.split(',').map(parseFloat);
   if (!latitude.safeParse(lat).success || !longitude.safeParse(lng).success)
-    return refused('no valid position');
+    throw new RowSkipped('no valid position');
 
   const { times, missingSign } = product;
   const cells = byMeasure((measure) => station.elements.get(elements[measure].name)?.split(/\s+/));
   for (const list of Object.values(cells)) {
-    if (list && list.length !== times.length) return refused('not one value for each time step');
+    if (list && list.length !== times.length) throw new RowSkipped('not one value for each time step');
     if (list?.some((cell) => cell !== missingSign && Number.isNaN(Number(cell)))) {
-      return refused('a value that is no number');
+      throw new RowSkipped('a value that is no number');
     }
   }
 
@@ -66,5 +64,5 @@ export function stationForecast(station: MosmixStation, product: MosmixProduct):
     times[index + 1] === time + hourMs ? (rainByEnd[index + 1] ?? null) : null,
   );
   const { issuer: credit, issuedAt } = product;
-  return { point: { lat, lng, name: readableName(station.name), credit, issuedAt, times, values } };
+  return { lat, lng, name: readableName(station.name), credit, issuedAt, times, values };
 }
