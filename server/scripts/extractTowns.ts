@@ -2,7 +2,16 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { kilometresBetween } from '@petri/contract/geo';
 
-const germanNames: Record<string, string> = { Munich: 'München', Meissen: 'Meißen' };
+const germanNames: Record<string, string> = {
+  Munich: 'München',
+  Meissen: 'Meißen',
+  Lubin: 'Lübben',
+  Lubnjow: 'Lübbenau',
+  Kalawa: 'Calau',
+  'Bad Sooden-Allendor': 'Bad Sooden-Allendorf',
+  'Hannoversch Münden': 'Hann. Münden',
+};
+const resortTitle = /^(\w*[Kk]urort|\w+bad) /;
 const neighbours = ['AT', 'BE', 'CH', 'CZ', 'DK', 'FR', 'LU', 'NL', 'PL'];
 const borderKm = 20;
 
@@ -13,7 +22,7 @@ const places = readFileSync(process.argv[2] ?? 'cities500.txt', 'utf8')
       line.split('\t');
     return {
       id,
-      name: germanNames[name] ?? name.replace(/\s+/g, ' '),
+      name: germanNames[name] ?? name.replace(resortTitle, '').replace(/\s+/g, ' '),
       lat: Number(Number(lat).toFixed(3)),
       lng: Number(Number(lng).toFixed(3)),
       kind,

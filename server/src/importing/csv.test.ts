@@ -30,6 +30,10 @@ describe('readCsv', () => {
     expect((await read(content)).rows).toEqual([['Köln', '2026-05-31T12:00:00.000Z', 1234.5]]);
   });
 
+  it('takes a short last row that ends in a line break', async () => {
+    expect((await read('name,at,levelCm\r\nA,2026-01-01,1\r\nB,2026-01-01\r\n')).rows).toHaveLength(2);
+  });
+
   it('skips bad rows with line and value, and keeps the others', async () => {
     const { rows, printed } = await read(
       'name,at,levelCm\nA,2026-01-01,hoch\nB,2026-01-01,3,5\nC,2026-10-25 02:30,1\n,2026-01-01,1\nE,2026-01-01,\n',
@@ -48,6 +52,7 @@ describe('readCsv', () => {
     ['name,at,Name\nA,2026-01-01,B', /Two columns/],
     ['name,at\n"A,2026-01-01', /Quote Not Closed/],
     [Buffer.from('name,at\nKöln,2026-01-01', 'latin1'), /line 2: .* is not UTF-8/],
+    ['name,at,levelCm\nA,2026-01-01,1\nB,2026-01-0', /line 3: the file is cut off/],
     ['', /empty/],
   ])('refuses %j with the cause', async (content, cause) => {
     await expect(read(content)).rejects.toThrow(cause);

@@ -1,17 +1,16 @@
 import { pipeline } from 'node:stream';
-import { foldText } from '@petri/contract/folding';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import { FileRefused, quoted, RowSkipped } from './errors';
 import { Fields } from './fields';
+import { headingKey, headingsOf, type Aliases } from './headings';
 import type { ImportReport } from './report';
 import { fileChunks, fileHead } from './streams';
 
 export interface Columns<Name extends string> {
   required: readonly Name[];
   optional?: readonly Name[];
-  /** Other headings for a column. Letter case, spaces and punctuation never matter. */
-  aliases?: Partial<Record<Name, readonly string[]>>;
+  aliases?: Aliases<Name>;
 }
 
 interface Layout<Name extends string> {
@@ -23,6 +22,7 @@ interface Layout<Name extends string> {
 }
 
 const delimiters = [',', ';', '\t', '|'];
+const decimalMarks: Record<string, '.' | ','> = { ',': '.', ';': ',' };
 const headerWithin = 30;
 const dialect: Options = {
   bom: true,
@@ -34,16 +34,11 @@ const dialect: Options = {
   max_record_size: 65_536,
 };
 
-/** The form in which headings and JSON keys are compared. */
-export function headingKey(heading: string): string {
-  return foldText(heading).replaceAll(' ', '');
-}
-
 function positionsIn<Name extends string>(header: string[], columns: Columns<Name>): Map<Name, number> {
   const keys = header.map(headingKey);
   const positions = new Map<Name, number>();
   for (const name of [...columns.required, ...(columns.optional ?? [])]) {
-    const key = [name, ...(columns.aliases?.[name] ?? [])].map(headingKey).find((it) => keys.includes(it));
+    const key = headingsOf(name, columns.aliases).find((it) => keys.includes(it));
     if (key) positions.set(name, keys.indexOf(key));
   }
   return positions;
@@ -83,19 +78,26 @@ export async function* readCsv<const Name extends string, Row>(
   readRow: (fields: Fields<Name>) => Row,
 ): AsyncGenerator<Row> {
   const { delimiter, skip, header, positions } = findLayout(await fileHead(path), columns);
-  const parser = parse({ ...dialect, delimiter, from: skip + 1, info: true });
+  const parser = parse({ ...dialect, delimiter, from: skip + 1, info: true, raw: true });
   // A read error destroys the parser, and so reaches the loop below.
   pipeline(fileChunks(path, report.onProgress), parser, () => undefined);
-  const records = parser as AsyncIterable<{ record: string[]; info: { lines: number } }>;
+  const records = parser as AsyncIterable<{ record: string[]; raw: string; info: { lines: number } }>;
+  let cellsAbove = 0;
   try {
-    for await (const { record, info } of records) {
+    for await (const { record, raw, info } of records) {
       const width = record.findLastIndex((cell) => cell.trim() !== '') + 1;
       if (width === 0 || record.every((cell, at) => cell === header[at])) continue;
       const place = `line ${info.lines}`;
+      if (record.length < cellsAbove && !/[\r\n]\0?$/.test(raw)) {
+        throw new FileRefused(`${place}: the file is cut off. If it is whole, end it with a line break.`);
+      }
+      cellsAbove = Math.min(cellsAbove || header.length, record.length);
       const row = report.attempt(place, () => {
         // An unquoted "3,5" in a comma-separated file shifts every later cell.
         if (width > header.length) throw new RowSkipped('more cells than headings', record.join(delimiter));
-        return readRow(new Fields(place, (name) => record[positions.get(name) ?? -1], delimiter === ','));
+        return readRow(
+          new Fields(place, (name) => record[positions.get(name) ?? -1], decimalMarks[delimiter]),
+        );
       });
       if (row !== undefined) yield row;
     }

@@ -6,11 +6,11 @@ const noValue = /^(-+|–|—|n\/a|#n\/a|#nv|na|nan|null|none)?$/i;
 
 /** The values of one row or record, read as people write them. A getter throws for a bad value. */
 export class Fields<Name extends string> {
-  /** With `pointIsDecimal`, as in JSON and comma-separated files, "1.234" is not ambiguous. */
+  /** Where the format implies a `decimalMark`, as JSON does, "1.234" is not ambiguous. */
   constructor(
     readonly place: string,
     private readonly cell: (name: Name) => string | undefined,
-    private readonly pointIsDecimal: boolean,
+    private readonly decimalMark?: '.' | ',',
   ) {}
 
   /** Trimmed, with runs of spaces, line breaks and control characters as one space. */
@@ -40,7 +40,7 @@ export class Fields<Name extends string> {
     if (readings.length === 0) throw new RowSkipped(`${name} is not a number`, text);
     const [value, other] = readings.filter((reading) => reading >= min && reading <= max);
     if (value === undefined) throw new RowSkipped(`${name} is not between ${min} and ${max}`, text);
-    if (other !== undefined && !(this.pointIsDecimal && text.includes('.'))) {
+    if (other !== undefined && !(this.decimalMark && text.includes(this.decimalMark))) {
       throw new FileRefused(
         `${this.place}: ${name} ${quoted(text)} can mean ${value} or ${other}. Write it without a thousands separator, or with fewer decimals.`,
       );

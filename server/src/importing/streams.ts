@@ -21,6 +21,15 @@ export async function* fileChunks(
   }
 }
 
+export async function* fileText(
+  path: string,
+  encoding: 'utf-8' | 'latin1',
+  onProgress: (share: number) => void,
+): AsyncGenerator<string> {
+  const decoder = new TextDecoder(encoding);
+  for await (const chunk of fileChunks(path, onProgress)) yield decoder.decode(chunk, { stream: true });
+}
+
 /** The start of a file, to tell its format by. */
 export async function fileHead(path: string): Promise<Buffer> {
   for await (const chunk of fileChunks(path)) return chunk;
