@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useCommonText } from '@/locales/common';
+
+export default function WatersScreen(): ReactElement {
+  const t = useCommonText();
+  return <Screen header={<TabHeader title={t('waters')} />} />;
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/theme';
+
+export function Divider(): ReactElement {
+  return <View style={styles.line} />;
+}
+
+const styles = StyleSheet.create({ line: { height: 1, backgroundColor: colors.hairline } });

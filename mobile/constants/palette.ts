@@ -1,0 +1,20 @@
+/** Apart from the theme so that build scripts can read it without React Native. Screens import the theme. */
+export const colors = {
+  page: '#07111F',
+  panel: '#0D1A2D',
+  field: '#122036',
+  raised: '#172845',
+  text: '#EFF6FF',
+  muted: '#7A9BB5',
+  primary: '#00D4AA',
+  primaryDeep: '#00B894',
+  onPrimary: '#07111F',
+  blue: '#4DA3FF',
+  amber: '#F59E0B',
+  green: '#10B981',
+  red: '#F87171',
+  hairline: 'rgba(255,255,255,0.07)',
+  edge: 'rgba(0,212,170,0.12)',
+  scrim: 'rgba(3,8,16,0.72)',
+  clear: 'transparent',
+} as const;

@@ -1,0 +1,29 @@
+import { showToast } from '@/store/overlays';
+import { serverUrl } from '@/constants/config';
+import { useCommonText } from '@/locales/common';
+import { usePreferences } from '@/store/preferences';
+import { endSession, sessionToken, useSession } from '@/store/session';
+import { createApiClient } from './apiClient';
+import { ApiError } from './apiError';
+import { openSignIn } from './navigation';
+
+/** Ends the session that the server refused. A late answer to an earlier session changes nothing. */
+export function handleRefusedToken(token: string): void {
+  if (token !== useSession.getState().token) return;
+  void endSession();
+  openSignIn();
+  showToast(useCommonText.now('sessionEnded'), 'info');
+}
+
+export const api = createApiClient({
+  serverUrl,
+  token: sessionToken,
+  language: () => usePreferences.getState().language,
+  onTokenRefused: handleRefusedToken,
+  onBanned: (message) => showToast(message, 'error'),
+});
+
+/** What to tell the user about a failure. */
+export function errorText(error: unknown): string {
+  return error instanceof ApiError ? error.message : useCommonText.now('unexpected');
+}

@@ -1,0 +1,4 @@
+/** The page declares its fonts, and shows text before they arrive. */
+export function loadFonts(): Promise<void> {
+  return Promise.resolve();
+}
