@@ -18,6 +18,9 @@ await png(icon, 1024).removeAlpha().toFile('assets/icon.png');
 await png(icon, 512).toFile('public/icon-512.png');
 await png(icon, 192).toFile('public/icon-192.png');
 await png(drawing({ scale: 0.55 }), 1024).toFile('assets/adaptive-icon.png');
+await png(drawing({ scale: 1 }), 216)
+  .png({ palette: true })
+  .toFile('assets/mark.png');
 await png(drawing({ scale: 0.7 }), 1024).toFile('assets/splash.png');
 await png(drawing({ scale: 1, fish: '#fff', waves: '#fff' }), 96).toFile('assets/notification-icon.png');
 await writeFile('public/icon.svg', drawing({ scale: 0.9, ground: colors.page, corner: 20 }));
