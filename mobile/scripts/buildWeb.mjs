@@ -13,6 +13,12 @@ const quick = Boolean(process.env.QUICK_BUILD);
 expo('export', '--platform', 'web', '--output-dir', output, ...process.argv.slice(2));
 await rm(join(output, 'metadata.json'));
 
+// See services/sharedChunk.ts.
+const pageFile = join(output, 'index.html');
+const page = await readFile(pageFile, 'utf8');
+const sharedScript = /<script src="([^"]*__common[^"]*)" defer><\/script>/;
+await writeFile(pageFile, page.replace(sharedScript, '<meta name="shared-chunk" content="$1" />'));
+
 const { warnings } = await generateSW({
   globDirectory: output,
   globPatterns: ['**/*.{html,js,css,json,woff2,svg,png}'],

@@ -4,8 +4,9 @@ import { useCommonText } from '@/locales/common';
 import { usePreferences } from '@/store/preferences';
 import { endSession, sessionToken, useSession } from '@/store/session';
 import { createApiClient } from './apiClient';
-import { ApiError } from './apiError';
 import { openSignIn } from './navigation';
+
+export { errorText } from './errorText';
 
 /** Ends the session that the server refused. A late answer to an earlier session changes nothing. */
 export function handleRefusedToken(token: string): void {
@@ -22,8 +23,3 @@ export const api = createApiClient({
   onTokenRefused: handleRefusedToken,
   onBanned: (message) => showToast(message, 'error'),
 });
-
-/** What to tell the user about a failure. */
-export function errorText(error: unknown): string {
-  return error instanceof ApiError ? error.message : useCommonText.now('unexpected');
-}

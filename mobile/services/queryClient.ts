@@ -1,7 +1,7 @@
 import { dayMs } from '@petri/contract/berlinTime';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { showToast } from '@/store/overlays';
-import { errorText } from './api';
+import { errorText } from './errorText';
 import { isRefusal } from './apiError';
 
 declare module '@tanstack/react-query' {

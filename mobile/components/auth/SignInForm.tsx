@@ -1,23 +1,26 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { login } from '@petri/contract/accounts';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormField, showServerErrors } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { useSignInText } from '@/locales/signIn';
-import { api } from '@/services/api';
-import { startSession } from '@/store/session';
 import { emailInput } from './emailInput';
+
+// The contract and the HTTP client are a fifth of the first download, and not needed to show the form.
+const loadSignIn = () => import('@/services/passwordSignIn');
 
 export function SignInForm(): ReactElement {
   const t = useSignInText();
-  const form = useForm({ resolver: zodResolver(login.body), defaultValues: { email: '', password: '' } });
-  const submit = form.handleSubmit((body) =>
-    api(login, { body })
-      .then(startSession)
-      .catch((error: unknown) => showServerErrors(form, error)),
-  );
+  const form = useForm<{ email: string; password: string }>({
+    resolver: async (...values) => (await loadSignIn()).checkCredentials(...values),
+    defaultValues: { email: '', password: '' },
+  });
+  const { mutate: submit, isPending } = useMutation({
+    mutationFn: async () => form.handleSubmit((await loadSignIn()).signInWithPassword)(),
+    onError: (error) => showServerErrors(form, error),
+    meta: { ownErrors: true },
+  });
   return (
     <>
       <FormField
@@ -37,10 +40,10 @@ export function SignInForm(): ReactElement {
         autoCapitalize="none"
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => submit()}
       />
       <Notice accent="red" message={form.formState.errors.root?.message} />
-      <Button label={t('signIn')} loading={form.formState.isSubmitting} onPress={submit} />
+      <Button label={t('signIn')} loading={isPending} onPress={submit} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useCommonText } from '@/locales/common';
 import { reportError } from '@/services/crashReports';
+import { errorText } from '@/services/errorText';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const t = useCommonText();
@@ -18,7 +19,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         icon={mdiAlertCircleOutline}
         accent="red"
         title={t('failed')}
-        message={t('unexpected')}
+        message={errorText(error)}
         action={{ label: t('retry'), onPress }}
       />
     </Screen>

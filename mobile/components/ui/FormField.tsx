@@ -7,7 +7,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import { errorText } from '@/services/api';
+import { errorText } from '@/services/errorText';
 import { ApiError } from '@/services/apiError';
 import { useLanguage } from '@/store/preferences';
 import { TextField, type TextFieldProps } from './TextField';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { itemsOf, type PagedQuery } from '@/hooks/paging';
 import { useCommonText } from '@/locales/common';
-import { errorText } from '@/services/api';
+import { errorText } from '@/services/errorText';
 import { isRefusal } from '@/services/apiError';
 import { Notice } from './Notice';
 import { QueryPlaceholder } from './QueryView';

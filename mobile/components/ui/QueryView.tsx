@@ -2,7 +2,7 @@ import { mdiAlertCircleOutline, mdiCloudOffOutline, mdiMapMarkerQuestionOutline 
 import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useCommonText } from '@/locales/common';
-import { errorText } from '@/services/api';
+import { errorText } from '@/services/errorText';
 import { ApiError, isRefusal } from '@/services/apiError';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';

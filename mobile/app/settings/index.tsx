@@ -1,0 +1,21 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { DevicePanels } from '@/components/settings/DevicePanels';
+import { SessionButton } from '@/components/settings/SessionButton';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { Text } from '@/components/ui/Text';
+import { useSettingsText } from '@/locales/settings';
+
+export default function SettingsScreen(): ReactElement {
+  const t = useSettingsText();
+  return (
+    <Screen header={<StackHeader title={t('title')} />}>
+      <DevicePanels />
+      <SessionButton />
+      <Text variant="caption" color="muted" centered>
+        {t('version', { version: Constants.expoConfig?.version ?? '' })}
+      </Text>
+    </Screen>
+  );
+}
