@@ -55,10 +55,10 @@ export function PagedList<Item, Row = Item>({
       }
       onEndReachedThreshold={1}
       ListHeaderComponent={
-        <View style={[styles.header, Boolean(header) && styles.headerEnd]}>
+        <View style={[styles.header, Boolean(header) && !refresh.button && styles.headerEnd]}>
           {header}
           {data && query.isRefetchError && <Notice accent="amber" message={t('stale')} />}
-          {shown.length > 0 && !header && refresh.button}
+          {shown.length > 0 && refresh.button}
         </View>
       }
       ListEmptyComponent={data ? empty : <QueryPlaceholder query={query} />}
@@ -72,7 +72,7 @@ export function PagedList<Item, Row = Item>({
               action={{ label: t('retry'), onPress: loadMore }}
             />
           )}
-          {data && (shown.length === 0 || Boolean(header)) && refresh.button}
+          {data && shown.length === 0 && refresh.button}
         </View>
       }
       {...list}
