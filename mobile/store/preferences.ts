@@ -1,9 +1,9 @@
 import type { Language } from '@petri/contract/language';
 import type { UnitSystem } from '@petri/contract/units';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceLanguageTag } from '@/services/deviceLanguage';
 
 interface Preferences {
   language: Language;
@@ -16,7 +16,7 @@ interface Preferences {
 export const usePreferences = create<Preferences>()(
   persist(
     (): Preferences => ({
-      language: getLocales()[0].languageCode === 'de' ? 'de' : 'en',
+      language: /^de\b/.test(deviceLanguageTag()) ? 'de' : 'en',
       units: 'metric',
       crashReports: false,
     }),
