@@ -6,6 +6,7 @@ import { accountDrafts } from '@/services/drafts/accountDrafts';
 import { abandonedForms } from '@/services/drafts/keptForms';
 import { locks } from '@/services/drafts/sharing';
 import { useAccountId } from '@/store/session';
+import { useSurroundingWaters } from './waterChoices';
 
 /** Android may end the app while the camera is open, and then starts it on its first screen. */
 async function reopenInterruptedForm(): Promise<void> {
@@ -14,9 +15,10 @@ async function reopenInterruptedForm(): Promise<void> {
   if (interrupted) router.push(interrupted.original ? `/catch/${interrupted.id}/edit` : '/catch/new');
 }
 
-/** Sends the signed-in account's drafts, whichever screen shows. */
+/** Sends the signed-in account's drafts, whichever screen shows, and stocks up on waters for the next one. */
 export function useUploadQueue(): void {
   const accountId = useAccountId();
+  useSurroundingWaters();
   useEffect(() => {
     if (!accountId) return;
     accountDrafts();

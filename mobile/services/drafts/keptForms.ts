@@ -51,10 +51,6 @@ export function dropSavedForm(shelf: AccountShelf, id: string): Promise<void> {
   return replace(shelf, newKind + id, null);
 }
 
-export function dropEditForm(shelf: AccountShelf, id: string): Promise<void> {
-  return replace(shelf, editKind + id, null);
-}
-
 export function isTouched({ initial, values }: Pick<KeptForm, 'initial' | 'values'>): boolean {
   // Parsing puts the fields of both in one order.
   return JSON.stringify(formValues.parse(initial)) !== JSON.stringify(formValues.parse(values));

@@ -1,0 +1,171 @@
+import { catchLimits } from '@petri/contract/catches';
+import {
+  mdiArrowLeft,
+  mdiArrowRight,
+  mdiCameraOutline,
+  mdiCameraPlusOutline,
+  mdiImageOutline,
+  mdiTrashCanOutline,
+} from '@mdi/js';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { FieldError } from '@/components/ui/TextField';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radius, space } from '@/constants/theme';
+import type { FormPhotos } from '@/hooks/formPhotos';
+import { useCatchText } from '@/locales/catches';
+import { useFormText } from '@/locales/catchForm';
+import type { DraftPhoto } from '@/services/drafts/draftFormat';
+import { CatchPhoto } from '../CatchPhoto';
+
+interface Props {
+  photos: DraftPhoto[];
+  picker: FormPhotos;
+  error: string | undefined;
+  onChange: (photos: DraftPhoto[]) => void;
+}
+
+const { max } = catchLimits.photos;
+
+/** Five slots in a row. The buttons below move or remove the marked photo. */
+function PhotoStrip({ photos, picker, onChange }: Props): ReactElement {
+  const t = useFormText();
+  const catchText = useCatchText();
+  const [marked, setMarked] = useState(0);
+  const at = Math.min(marked, photos.length - 1);
+  const others = photos.filter((_, index) => index !== at);
+  function moveTo(next: number): void {
+    onChange([...others.slice(0, next), ...photos.slice(at, at + 1), ...others.slice(next)]);
+    setMarked(next);
+  }
+  return (
+    <View>
+      <Row gap="xs">
+        {Array.from({ length: max }, (_, index) => {
+          const photo = photos[index];
+          return photo ? (
+            <Touchable
+              key={photo.file ?? photo.key}
+              aria-label={catchText('photoOf', { number: index + 1, total: photos.length })}
+              aria-pressed={index === at}
+              onPress={() => setMarked(index)}
+              style={[styles.slot, index === at && styles.marked]}
+            >
+              <CatchPhoto photo={photo} size="thumb" style={StyleSheet.absoluteFill} />
+            </Touchable>
+          ) : (
+            <View key={index} style={styles.slot}>
+              {index < photos.length + picker.preparing && (
+                <ActivityIndicator aria-label={t('preparing')} color={colors.primary} />
+              )}
+            </View>
+          );
+        })}
+      </Row>
+      {photos.length > 0 && (
+        <Row gap="xs">
+          <Text variant="small" color="muted" style={styles.fill}>
+            {at === 0 ? t('cover') : catchText('photoOf', { number: at + 1, total: photos.length })}
+          </Text>
+          {photos.length > 1 && (
+            <>
+              <IconButton
+                icon={mdiArrowLeft}
+                label={t('moveEarlier')}
+                disabled={at === 0}
+                onPress={() => moveTo(at - 1)}
+              />
+              <IconButton
+                icon={mdiArrowRight}
+                label={t('moveLater')}
+                disabled={at === photos.length - 1}
+                onPress={() => moveTo(at + 1)}
+              />
+            </>
+          )}
+          <IconButton
+            icon={mdiTrashCanOutline}
+            label={t('removePhoto')}
+            color="red"
+            onPress={() => onChange(others)}
+          />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+export function PhotoField(props: Props): ReactElement {
+  const t = useFormText();
+  const { photos, picker, error } = props;
+  const count = photos.length + picker.preparing;
+  return (
+    <>
+      <View style={[styles.box, Boolean(error) && styles.refused]}>
+        {count > 0 ? (
+          <PhotoStrip {...props} />
+        ) : (
+          <View style={styles.prompt}>
+            <Icon path={mdiCameraPlusOutline} size={32} color="primary" />
+            <Text variant="strong">{t('addPhotos')}</Text>
+          </View>
+        )}
+        {count < max && (
+          <Row>
+            <Button
+              compact
+              variant="secondary"
+              icon={mdiCameraOutline}
+              label={t('camera')}
+              onPress={() => void picker.add('camera')}
+              style={styles.fill}
+            />
+            <Button
+              compact
+              variant="secondary"
+              icon={mdiImageOutline}
+              label={t('gallery')}
+              onPress={() => void picker.add('gallery')}
+              style={styles.fill}
+            />
+          </Row>
+        )}
+      </View>
+      <FieldError message={error} />
+      {picker.problems.map((problem) => (
+        <Notice key={problem} accent="red" message={problem} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    padding: space.between,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.primary,
+    borderRadius: radius.field,
+    backgroundColor: colors.panel,
+  },
+  refused: { borderColor: colors.red },
+  prompt: { alignItems: 'center', gap: space.xs, paddingTop: space.xs, paddingBottom: space.between },
+  slot: {
+    flex: 1,
+    aspectRatio: 1,
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.field,
+    borderRadius: radius.panel,
+    backgroundColor: colors.field,
+    overflow: 'hidden',
+  },
+  marked: { borderColor: colors.primary },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+import type { FormValues } from '@/services/drafts/keptForms';
+
+export interface FieldProps {
+  values: FormValues;
+  change: (values: Partial<FormValues>) => void;
+}
