@@ -4,17 +4,21 @@ import { followCrashConsent, reportError } from '@/services/crashReports';
 import { forgetPosition } from '@/services/location';
 import { prepareOfflineStart } from '@/services/offlineStart';
 import { forgetPhotos } from '@/services/photoSource';
-import { onAccountChange } from '@/store/session';
+import { useSession } from '@/store/session';
 
-function forgetLeavingAccount(_accountId: string | null, previous: string | null): void {
-  if (previous) Promise.all([forgetPhotos(), forgetPosition()]).catch(reportError);
+function forgetLastAccount(): void {
+  Promise.all([forgetPhotos(), forgetPosition()]).catch(reportError);
 }
 
 /** Everything that runs beside the screens. It loads after the first one shows. */
 export default function Background(): null {
   useFreshProfile();
   useEffect(followCrashConsent, []);
-  useEffect(() => onAccountChange(forgetLeavingAccount), []);
+  // By the count, this also sees an account that left before this part had loaded.
+  const departures = useSession((session) => session.departures);
+  useEffect(() => {
+    if (departures > 0) forgetLastAccount();
+  }, [departures]);
   useEffect(() => void prepareOfflineStart().catch(reportError), []);
   return null;
 }
