@@ -2,8 +2,14 @@ import { register, type SignedIn } from '@petri/contract/accounts';
 import { saveCatch, type Catch, type CatchInput } from '@petri/contract/catches';
 import { uploadMedia } from '@petri/contract/media';
 import { randomUUID } from 'node:crypto';
+import { createRequire } from 'node:module';
 import sharp from 'sharp';
-import { createApiClient, type ApiClient } from '../mobile/services/apiClient';
+import type { ApiClient } from '../mobile/services/apiClient';
+
+// To Node the app is a CommonJS package, whose exports an ES module cannot import by name.
+const { createApiClient }: typeof import('../mobile/services/apiClient') = createRequire(import.meta.url)(
+  '../mobile/services/apiClient',
+);
 
 export interface User extends SignedIn {
   id: string;

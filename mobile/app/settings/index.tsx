@@ -1,7 +1,11 @@
+import { mdiStarOutline } from '@mdi/js';
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DevicePanels } from '@/components/settings/DevicePanels';
 import { SessionButton } from '@/components/settings/SessionButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Panel } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +16,9 @@ export default function SettingsScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title={t('title')} />}>
       <DevicePanels />
+      <Panel rows>
+        <ListRow icon={mdiStarOutline} title={t('pro')} onPress={() => router.push('/pro')} />
+      </Panel>
       <SessionButton />
       <Text variant="caption" color="muted" centered>
         {t('version', { version: Constants.expoConfig?.version ?? '' })}

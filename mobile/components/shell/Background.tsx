@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useFreshProfile } from '@/hooks/account';
+import { useUploadQueue } from '@/hooks/uploadQueue';
 import { followCrashConsent, reportError } from '@/services/crashReports';
 import { forgetPosition } from '@/services/location';
 import { prepareOfflineStart } from '@/services/offlineStart';
@@ -13,6 +14,7 @@ function forgetLastAccount(): void {
 /** Everything that runs beside the screens. It loads after the first one shows. */
 export default function Background(): null {
   useFreshProfile();
+  useUploadQueue();
   useEffect(followCrashConsent, []);
   // By the count, this also sees an account that left before this part had loaded.
   const departures = useSession((session) => session.departures);
