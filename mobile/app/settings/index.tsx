@@ -1,4 +1,4 @@
-import { mdiStarOutline } from '@mdi/js';
+import { mdiCrownOutline } from '@mdi/js';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -17,7 +17,7 @@ export default function SettingsScreen(): ReactElement {
     <Screen header={<StackHeader title={t('title')} />}>
       <DevicePanels />
       <Panel rows>
-        <ListRow icon={mdiStarOutline} title={t('pro')} onPress={() => router.push('/pro')} />
+        <ListRow icon={mdiCrownOutline} title={t('pro')} onPress={() => router.push('/pro')} />
       </Panel>
       <SessionButton />
       <Text variant="caption" color="muted" centered>
