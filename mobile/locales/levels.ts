@@ -10,7 +10,7 @@ export const useLevelText = defineTexts('levels', {
     current: 'Current level',
     outdated: 'Last reported level',
     gauge: 'Gauge {{gauge}}',
-    measured: 'Measured {{time}}',
+    measured: 'Measured: {{time}}',
     temperature: 'Water temperature {{value}} °C',
     above: '{{value}} cm above the {{month}} mean',
     below: '{{value}} cm below the {{month}} mean',
