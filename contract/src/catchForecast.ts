@@ -3,6 +3,9 @@ import { hourMs } from './berlinTime';
 import { idParams, time } from './fields';
 import { defineRoute } from './route';
 
+/** Below this many catches a water has no forecast. */
+export const leastCatches = 10;
+
 /** The most points that each part adds to a score of 100. */
 export const scoreWeights = { hour: 50, pressure: 30, month: 20 } as const;
 

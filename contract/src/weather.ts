@@ -50,7 +50,13 @@ export const waterWeather = z.object({
   asOf: time.nullable(),
   sample: z.boolean(),
   point: z
-    .object({ name: z.string().nullable(), distanceKm: z.number(), credit: z.string().nullable() })
+    .object({
+      name: z.string().nullable(),
+      lat: z.number(),
+      lng: z.number(),
+      distanceKm: z.number(),
+      credit: z.string().nullable(),
+    })
     .nullable(),
   hours: z.array(weatherHour),
   sun: z.array(sunTimes),

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import { idParams, latitude, longitude, pageOf, pageQuery, text } from './fields';
+import { defineRoute } from './route';
+import { water } from './water';
+
+export const mostSavedWaters = 100;
+
+export const searchWaters = defineRoute({
+  method: 'GET',
+  path: '/waters',
+  summary: 'The waters that best match a name or, without one, lie nearest to a position',
+  access: 'public',
+  query: z.object({
+    q: text(0, 100).optional(),
+    lat: z.coerce.number<number>().pipe(latitude).optional(),
+    lng: z.coerce.number<number>().pipe(longitude).optional(),
+    limit: pageQuery.shape.limit,
+  }),
+  response: pageOf(water),
+});
+
+export const getWater = defineRoute({
+  method: 'GET',
+  path: '/waters/:id',
+  summary: 'One water',
+  access: 'public',
+  params: idParams,
+  response: water,
+});
+
+export const listSavedWaters = defineRoute({
+  method: 'GET',
+  path: '/me/waters',
+  summary: 'My waters, in the order in which they were saved',
+  access: 'user',
+  response: pageOf(water),
+});
+
+export const saveWater = defineRoute({
+  method: 'PUT',
+  path: '/me/waters/:id',
+  summary: 'Add a water to My waters',
+  access: 'user',
+  allowBanned: true,
+  params: idParams,
+});
+
+export const unsaveWater = defineRoute({
+  method: 'DELETE',
+  path: '/me/waters/:id',
+  summary: 'Remove a water from My waters',
+  access: 'user',
+  allowBanned: true,
+  params: idParams,
+});
