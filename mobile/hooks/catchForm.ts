@@ -113,7 +113,7 @@ export function useSaving({ session, form }: OpenForm, basis: Basis | null, onIn
     try {
       if (Object.keys(errors).length === 0) {
         await session.save(content, basis);
-        return basis ? router.dismissTo(`/catch/${form.id}`) : router.replace(`/catch/${form.id}`);
+        return basis ? router.dismissTo(`/catch/${form.id}`) : router.setParams({ id: form.id });
       }
       setFailure(null);
       onInvalid();

@@ -7,6 +7,7 @@ import { abandonedForms } from '@/services/drafts/keptForms';
 import { locks } from '@/services/drafts/sharing';
 import { useAccountId } from '@/store/session';
 import { useSurroundingWaters } from './waterChoices';
+import { useSavedWaters } from './waters';
 
 /** Android may end the app while the camera is open, and then starts it on its first screen. */
 async function reopenInterruptedForm(): Promise<void> {
@@ -19,6 +20,7 @@ async function reopenInterruptedForm(): Promise<void> {
 export function useUploadQueue(): void {
   const accountId = useAccountId();
   useSurroundingWaters();
+  useSavedWaters();
   useEffect(() => {
     if (!accountId) return;
     accountDrafts();

@@ -1,26 +1,18 @@
 import { hourMs } from '@petri/contract/berlinTime';
-import { pageOf, pageQuery } from '@petri/contract/fields';
 import { foldText } from '@petri/contract/folding';
 import { kilometresBetween, type Position } from '@petri/contract/geo';
-import { defineRoute } from '@petri/contract/route';
-import { water, type Water } from '@petri/contract/water';
+import type { Water } from '@petri/contract/water';
+import { searchWaters } from '@petri/contract/waters';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import * as z from 'zod';
 import { api } from '@/services/api';
 import { useIsOnline } from '@/services/connectivity';
 import type { NamedWater } from '@/services/drafts/draftFormat';
-import { lastKnownPosition } from '@/services/location';
+import { currentPosition, lastKnownPosition } from '@/services/location';
 import { useAccountId } from '@/store/session';
+import { queryClient } from '@/services/queryClient';
 import { useDebounced } from './debounce';
-
-const searchWaters = defineRoute({
-  method: 'GET',
-  path: '/waters',
-  summary: 'Waters by name or by distance',
-  access: 'public',
-  query: pageQuery.extend({ q: z.string(), lat: z.number(), lng: z.number() }).partial(),
-  response: pageOf(water),
-});
+import { itemsOf } from './paging';
+import { useSavedWaters } from './waters';
 
 /** A water that the angler used before is known by name only. */
 export type WaterChoice = NamedWater & Partial<Water> & { km?: number };
@@ -34,17 +26,23 @@ function coarse({ lat, lng }: Position): Position {
 
 /** The waters around the last known position, fetched while there is a signal and kept for when there is none. */
 export function useSurroundingWaters(): Water[] {
-  const { data = [] } = useQuery({
+  const { data = [] } = useQuery<Water[]>({
     queryKey: ['waters', 'surrounding'],
     async queryFn({ signal }) {
-      const position = await lastKnownPosition();
+      const position = (await lastKnownPosition()) ?? (await currentPosition({ ask: false }));
       if (!position) return [];
       return (await api(searchWaters, { query: { ...coarse(position), limit: 100 } }, { signal })).items;
     },
     enabled: useAccountId() !== null,
-    staleTime: hourMs,
+    staleTime: (query) => (query.state.data?.length ? hourMs : 0),
   });
   return data;
+}
+
+function viewedWaters(): Water[] {
+  return queryClient
+    .getQueriesData<Water>({ queryKey: ['waters', 'detail'] })
+    .flatMap(([, viewed]) => viewed ?? []);
 }
 
 interface WaterChoices {
@@ -58,6 +56,7 @@ interface WaterChoices {
 export function useWaterChoices(typed: string, near: Position | null, used: NamedWater[]): WaterChoices {
   const online = useIsOnline();
   const surrounding = useSurroundingWaters();
+  const saved = itemsOf(useSavedWaters().data);
   const q = useDebounced(typed.trim());
   const query = { q: q || undefined, ...(near && coarse(near)) };
   const asks = q !== '' || near !== null;
@@ -69,7 +68,11 @@ export function useWaterChoices(typed: string, near: Position | null, used: Name
     meta: { persist: false },
   });
 
-  const known = new Map<string, WaterChoice>([...used, ...surrounding].map((one) => [one.id, one]));
+  // An answer for this position stays useful when the signal goes.
+  const nearest = queryClient.getQueryData<Water[]>(['waters', 'choices', { ...query, q: undefined }]) ?? [];
+  const known = new Map<string, WaterChoice>(
+    [...used, ...saved, ...viewedWaters(), ...surrounding, ...nearest].map((one) => [one.id, one]),
+  );
   const words = foldText(typed).split(' ');
   const matching = [...known.values()].filter(({ name }) =>
     words.every((word) => foldText(name).includes(word)),

@@ -24,14 +24,15 @@ function updateSame(outbox: Outbox, draft: Draft, change: (stored: Draft) => Dra
 }
 
 async function uploadPhoto({ outbox, server }: DeliveryPorts, id: string, file: string): Promise<void> {
-  const key = await server.upload(file);
+  const publishedKey = await outbox.publishedKeyOf(file);
+  const sent = publishedKey ? { file: null, key: publishedKey } : { file, key: await server.upload(file) };
   await outbox.update(
     id,
     (stored) =>
       stored &&
       withPhotos(
         stored,
-        stored.content.photos.map((photo) => (photo.file === file ? { file, key } : photo)),
+        stored.content.photos.map((photo) => (photo.file === file ? sent : photo)),
       ),
   );
 }
@@ -51,6 +52,7 @@ async function publish({ outbox, server, announce }: DeliveryPorts, draft: Draft
   });
 
   announce({ type: 'published', item });
+  await outbox.notePublished(draft.content.photos);
   await outbox.conclude(draft.id, (stored) =>
     !stored || stored.revision === draft.revision
       ? null
@@ -67,7 +69,8 @@ async function remove({ outbox, server, announce }: DeliveryPorts, id: string): 
 /** The server has lost a photo: files go up again, and photos that another edit removed stay removed. */
 async function forgetLostKeys({ outbox, server }: DeliveryPorts, draft: Draft): Promise<void> {
   const { photos } = draft.content;
-  const held = photos.some((photo) => !photo.file) ? (await server.read(draft.id)).photoKeys : [];
+  const held =
+    draft.published || photos.some((photo) => !photo.file) ? (await server.read(draft.id)).photoKeys : [];
   const left = photos.flatMap(({ file, key }): DraftPhoto[] => {
     if (key && held.includes(key)) return [{ file, key }];
     return file ? [{ file, key: null }] : [];
@@ -91,8 +94,8 @@ export async function deliver(ports: DeliveryPorts, id: string): Promise<Refused
       else if (file) await uploadPhoto(ports, id, file);
       else {
         await publish(ports, draft).catch(async (error: unknown) => {
-          const lostPhoto = error instanceof Refused && error.refusal.code === photoMissingCode;
-          if (!lostPhoto || mendedRevision === draft.revision) throw error;
+          if (!(error instanceof Refused) || error.refusal.code !== photoMissingCode) throw error;
+          if (mendedRevision === draft.revision) throw new Error('A photo was lost twice', { cause: error });
           mendedRevision = draft.revision;
           await forgetLostKeys(ports, draft);
         });

@@ -52,6 +52,14 @@ export const storedDraft = z.object({
 });
 export type Draft = z.infer<typeof storedDraft>;
 
+/** The keys under which the latest photo files were published. */
+export const publishedPhotos = z.object({
+  version: z.literal(draftVersion),
+  photos: z.array(z.object({ stem: z.string(), key: z.string() })),
+});
+
+export type PublishedPhotos = z.infer<typeof publishedPhotos>;
+
 export function contentOf(item: Catch): CatchContent {
   const { species, caughtAt, lengthCm, weightKg, method, bait, notes, spotPublic, visibility } = item;
   return {

@@ -6,7 +6,10 @@ import {
   draftVersion,
   filesOf,
   isSame,
+  publishedPhotos,
   storedDraft,
+  type DraftPhoto,
+  type PublishedPhotos,
   type CatchContent,
   type Draft,
 } from './draftFormat';
@@ -25,6 +28,11 @@ export function basisOf(item: Catch): Basis {
   const content = contentOf(item);
   return { id: item.id, revision: item.revision, content, published: content };
 }
+
+const rememberedPhotos = 50;
+
+/** A record that held the whole name would keep the file from being deleted. */
+const stemOf = (file: string): string => file.replace(/\.jpg$/, '');
 
 function filesOfDraft(draft: Draft | null): string[] {
   return [...filesOf(draft?.content.photos), ...filesOf(draft?.published?.photos)];
@@ -94,6 +102,23 @@ export class Outbox {
       const unsent = stored?.published && !stored.mayHaveArrived && isSame(stored.published, basis.published);
       return unsent ? null : this.next(basis, stored, 'publish', basis.published);
     });
+  }
+
+  /**
+   * A form opened before its draft was published knows the photos by file only. Uploading them again
+   * would replace their keys, and discarding that edit could then not bring them back.
+   */
+  async notePublished(photos: DraftPhoto[]): Promise<void> {
+    const added = photos.flatMap(({ file, key }) => (file && key ? [{ stem: stemOf(file), key }] : []));
+    await this.shelf.update('published', publishedPhotos, (stored): PublishedPhotos => ({
+      version: draftVersion,
+      photos: [...added, ...(stored?.photos ?? [])].slice(0, rememberedPhotos),
+    }));
+  }
+
+  async publishedKeyOf(file: string): Promise<string | undefined> {
+    const stored = await this.shelf.read('published', publishedPhotos);
+    return stored?.photos.find(({ stem }) => stem === stemOf(file))?.key;
   }
 
   /** Gives up a deletion that the server refused. */

@@ -3,15 +3,16 @@ import { mdiClockOutline, mdiHistory } from '@mdi/js';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
+import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { Text } from '@/components/ui/Text';
 import { FieldError, TextField } from '@/components/ui/TextField';
-import { space } from '@/constants/theme';
+import { colors, radius, sizes, space } from '@/constants/theme';
 import { useOpenForm, useRecentChoices, useSaving, type OpenForm } from '@/hooks/catchForm';
 import { useFormPhotos } from '@/hooks/formPhotos';
 import { useCatchText } from '@/locales/catches';
@@ -67,7 +68,6 @@ function Fields({ title, basis, opened }: Props & { opened: OpenForm }): ReactEl
         error={errors.photos}
         onChange={(photos) => change({ photos })}
       />
-      <CaptureOffer capture={picker.capture} values={values} change={change} />
       <Panel rows>
         <TermField
           kind="species"
@@ -93,25 +93,22 @@ function Fields({ title, basis, opened }: Props & { opened: OpenForm }): ReactEl
           </View>
         ))}
       </Row>
-      <Panel rows>
-        <View>
-          <ListRow
-            icon={mdiClockOutline}
-            title={catchText('time')}
-            right={
-              <TimeInput
-                label={catchText('time')}
-                value={values.caughtAt}
-                onChange={(caughtAt) => change({ caughtAt })}
-              />
-            }
+      <CaptureOffer capture={picker.capture} values={values} change={change} />
+      <View style={styles.time}>
+        <Text variant="label" color="muted" aria-hidden>
+          {catchText('time')}
+        </Text>
+        <Row style={styles.timeBox}>
+          <Icon path={mdiClockOutline} size={20} color="primary" />
+          <TimeInput
+            label={catchText('time')}
+            value={values.caughtAt}
+            onChange={(caughtAt) => change({ caughtAt })}
           />
-          {errors.caughtAt && (
-            <View style={styles.timeError}>
-              <FieldError message={errors.caughtAt} />
-            </View>
-          )}
-        </View>
+        </Row>
+        <FieldError message={errors.caughtAt} />
+      </View>
+      <Panel rows>
         {(['bait', 'method'] as const).map((kind) => (
           <TermField
             key={kind}
@@ -149,6 +146,12 @@ export function CatchForm(props: Props): ReactElement {
 const styles = StyleSheet.create({
   footer: { gap: space.sm },
   measures: { alignItems: 'flex-start', gap: space.between },
-  timeError: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  time: { gap: space.xs },
+  timeBox: {
+    minHeight: sizes.control,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.field,
+  },
   fill: { flex: 1 },
 });

@@ -6,6 +6,8 @@ import type { TimeInputProps } from './TimeInput';
 const style: CSSProperties = {
   ...typography.input,
   minHeight: sizes.touch,
+  flex: 1,
+  minWidth: 0,
   padding: 0,
   border: 0,
   background: 'none',

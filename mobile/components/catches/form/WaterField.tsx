@@ -120,7 +120,7 @@ export function WaterField({ values, change, recent }: FieldProps & { recent: Na
         <WaterList
           chosen={values.water}
           recent={recent}
-          spot={values.position}
+          spot={values.position ?? here}
           onChoose={(water) => {
             change({ water });
             setOpen(false);
