@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 
 export default defineConfig({
   globalSetup: './globalSetup.ts',
+  testMatch: '*.spec.ts',
   outputDir: '../test-results',
   timeout: 120_000,
   expect: { timeout: 20_000 },
