@@ -1,5 +1,4 @@
 import { mdiCalendarMonthOutline, mdiClockOutline, mdiGauge } from '@mdi/js';
-import { berlinClock } from '@petri/contract/berlinTime';
 import { leastCatches, pressureRule, scoreWeights, type ScoredHour } from '@petri/contract/catchForecast';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +26,6 @@ function Drivers({ hour, now }: { hour: ScoredHour; now: number }): ReactElement
   const format = useFormat();
   const { withUnit } = useWording(now);
   const change = hour.pressureChangeHpa;
-  const month = format.month(berlinClock(new Date(hour.time)).month);
   const trend =
     change === null
       ? t('unknownPressure')
@@ -35,7 +33,7 @@ function Drivers({ hour, now }: { hour: ScoredHour; now: number }): ReactElement
   const drivers = [
     ['hour', mdiClockOutline, t('byHour'), t('byHourHint', { time: format.time(hour.time) })],
     ['pressure', mdiGauge, t('pressure'), trend],
-    ['month', mdiCalendarMonthOutline, t('byMonth'), t('byMonthHint', { month })],
+    ['month', mdiCalendarMonthOutline, t('byMonth'), t('byMonthHint')],
   ] as const;
   return drivers.map(([part, icon, name, hint]) => (
     <Row key={part} gap="between" accessible>
@@ -81,7 +79,12 @@ export function ScorePanel({ outlook }: { outlook: Outlook }): ReactElement | nu
   const accent = scoreAccent(hour.score);
   return (
     <Panel label={t('forecast')} right={<Tag label={t('now')} />}>
-      <Row accessible role="img" aria-label={`${t('outOf', { score: hour.score })}, ${t(accent)}`} style={styles.score}>
+      <Row
+        accessible
+        role="img"
+        aria-label={`${t('outOf', { score: hour.score })}, ${t(accent)}`}
+        style={styles.score}
+      >
         <Text variant="hero" color={accent}>
           {hour.score}
         </Text>

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   civilDawn: { flex: 46 },
   sunrise: { flex: 52 },
   sunset: { flex: 64 },
-  civilDusk: { flex: 58 },
+  civilDusk: { flex: 48 },
 });

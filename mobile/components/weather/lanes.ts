@@ -12,7 +12,8 @@ export interface LaneStyle {
 const spanning =
   (least: number): LaneStyle['scale'] =>
   (lowest, highest) => {
-    const margin = Math.max(0, least - (highest - lowest)) / 2;
+    // The margin also keeps the line's stroke from being cut at a peak.
+    const margin = Math.max(least / 10, (least - (highest - lowest)) / 2);
     return [lowest - margin, highest + margin];
   };
 const fromZero =
@@ -23,7 +24,12 @@ export const laneStyles: Record<HourQuantity | 'score', LaneStyle> = {
   score: { shape: 'bars', color: 'primary', height: 48, scale: fromZero(100) },
   temperature: { shape: 'line', color: 'amber', height: 48, scale: spanning(6) },
   precipitation: { shape: 'bars', color: 'blue', height: 32, scale: fromZero(2) },
-  wind: { shape: 'line', color: 'primary', height: 36, scale: fromZero(6) },
+  wind: {
+    shape: 'line',
+    color: 'primary',
+    height: 36,
+    scale: (_, highest) => [0, Math.max(6, highest * 1.1)],
+  },
   cloud: { shape: 'area', color: 'muted', height: 32, scale: fromZero(100) },
   pressure: { shape: 'line', color: 'text', height: 44, scale: spanning(8) },
 };
