@@ -208,3 +208,43 @@ test('an edit reorders the photos, and Delete asks first', async ({ newUser, ope
   await expect.poll(() => catchesOf(anna)).toEqual([]);
   await expect(page.getByText('No catches yet')).toBeVisible();
 });
+
+test('two tabs show the same draft and upload it once', async ({ newUser, openAs }) => {
+  const anna = await newUser();
+  const page = await openAs(anna, '/catch/new');
+  const other = await page.context().newPage();
+  await other.goto('/logbook');
+  await expect(other.getByText('No catches yet')).toBeVisible();
+  const uploads: string[] = [];
+  page
+    .context()
+    .on('request', (request) => void (request.url().endsWith('/media') && uploads.push(request.url())));
+  await goOffline(page);
+  await fillInPike(page);
+  await save(page);
+  const row = other.getByRole('link', { name: /Pike/ });
+  await expect(row).toContainText('Waiting');
+
+  await page.context().setOffline(false);
+  await expect(other.getByRole('heading', { name: 'Not uploaded yet' })).toBeHidden();
+  await expect(row).toBeVisible();
+  await expect(button(page, 'Delete')).toBeVisible();
+  expect(await catchesOf(anna)).toHaveLength(1);
+  expect(uploads).toHaveLength(1);
+});
+
+test('a refused catch shows its reason, and Discard removes it', async ({ newUser, openAs }) => {
+  const anna = await newUser();
+  const page = await openAs(anna, '/catch/new', { serviceWorkers: 'block' });
+  const refusal = { error: { code: 'invalid', message: 'Not today.' } };
+  await page.route('**/api/v1/media', (route) => route.fulfill({ status: 400, json: refusal }));
+  await fillInPike(page);
+  await save(page);
+  await expect(page.getByText('Not published: Not today.')).toBeVisible();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await button(page, 'Discard').click();
+  await expect(page.getByText('Discard this catch?')).toBeVisible();
+  await button(page, 'Discard').last().click();
+  await expect(page.getByText('No catches yet')).toBeVisible();
+  expect(await catchesOf(anna)).toEqual([]);
+});

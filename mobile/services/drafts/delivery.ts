@@ -53,11 +53,11 @@ async function publish({ outbox, server, announce }: DeliveryPorts, draft: Draft
 
   announce({ type: 'published', item });
   await outbox.notePublished(draft.content.photos);
-  await outbox.conclude(draft.id, (stored) =>
-    !stored || stored.revision === draft.revision
-      ? null
-      : { ...stored, published: contentOf(item), mayHaveArrived: false },
-  );
+  await outbox.conclude(draft.id, (stored) => {
+    if (!stored || stored.revision === draft.revision) return null;
+    if (draft.revision <= stored.discardedUpTo) return stored;
+    return { ...stored, published: contentOf(item), mayHaveArrived: false };
+  });
 }
 
 async function remove({ outbox, server, announce }: DeliveryPorts, id: string): Promise<void> {

@@ -48,6 +48,8 @@ export const storedDraft = z.object({
   published: catchContent.nullable(),
   /** A request went out and got no answer, so the server may hold more than `published` says. */
   mayHaveArrived: z.boolean(),
+  /** Revisions up to this one were discarded, so their arrival does not make them `published`. */
+  discardedUpTo: z.number(),
   refusal: refusal.nullable(),
 });
 export type Draft = z.infer<typeof storedDraft>;

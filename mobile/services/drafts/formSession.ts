@@ -55,7 +55,7 @@ export class FormSession {
     // A write that came after the draft's end would bring the form back.
     this.ended = true;
     await queue
-      .save(basis ?? { id: this.form.id, revision: 0, published: null }, content)
+      .save(basis ?? { id: this.form.id, revision: 0, content, published: null }, content)
       .catch((error: unknown) => {
         this.ended = false;
         throw error;

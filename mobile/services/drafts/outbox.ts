@@ -79,7 +79,7 @@ export class Outbox {
     await this.update(id, change);
   }
 
-  async save(basis: Omit<Basis, 'content'>, content: CatchContent): Promise<void> {
+  async save(basis: Basis, content: CatchContent): Promise<void> {
     await this.update(basis.id, (stored) => {
       if (stored?.action === 'delete') throw new Refused({ code: 'deleted', message: 'Catch deleted' });
       return this.next(basis, stored, 'publish', withKnownKeys(content, stored));
@@ -100,7 +100,14 @@ export class Outbox {
     return this.conclude(basis.id, (stored) => {
       if (stored?.action === 'delete') return stored;
       const unsent = stored?.published && !stored.mayHaveArrived && isSame(stored.published, basis.published);
-      return unsent ? null : this.next(basis, stored, 'publish', basis.published);
+      if (unsent) return null;
+      const restoring = this.next(basis, stored, 'publish', basis.published);
+      return {
+        ...restoring,
+        published: basis.published,
+        mayHaveArrived: true,
+        discardedUpTo: restoring.revision - 1,
+      };
     });
   }
 
@@ -126,12 +133,9 @@ export class Outbox {
     await this.update(id, (stored) => (stored?.action === 'delete' && stored.refusal ? null : stored));
   }
 
-  private next(
-    basis: Omit<Basis, 'content'>,
-    stored: Draft | null,
-    action: Draft['action'],
-    content: CatchContent,
-  ): Draft {
+  private next(basis: Basis, stored: Draft | null, action: Draft['action'], content: CatchContent): Draft {
+    // A draft that was on screen and is gone from the store may have been published meanwhile.
+    const wasDraft = basis.revision > 0 && !(basis.published && isSame(basis.published, basis.content));
     return {
       version: draftVersion,
       id: basis.id,
@@ -140,8 +144,8 @@ export class Outbox {
       revision: Math.max(basis.revision + 1, (stored?.revision ?? 0) + 1, this.now()),
       content,
       published: stored ? stored.published : basis.published,
-      // A draft that was on screen and is gone from the store has been published meanwhile.
-      mayHaveArrived: stored ? stored.mayHaveArrived : basis.revision > 0 && !basis.published,
+      mayHaveArrived: stored ? stored.mayHaveArrived : wasDraft,
+      discardedUpTo: stored?.discardedUpTo ?? 0,
       refusal: null,
     };
   }

@@ -44,7 +44,7 @@ export class UploadQueue {
   // Rounds are not stored, since each app start begins new ones.
   private readonly rounds = new Map<string, Round>();
   private activeId: string | null = null;
-  private running: Promise<void> | null = null;
+  private running = false;
   private cancelTimer: (() => void) | null = null;
   private stopped = false;
 
@@ -79,12 +79,7 @@ export class UploadQueue {
     this.cancelTimer?.();
   }
 
-  /** Resolves when nothing is being sent. */
-  async settled(): Promise<void> {
-    while (this.running) await this.running;
-  }
-
-  save(basis: Omit<Basis, 'content'>, content: CatchContent): Promise<void> {
+  save(basis: Basis, content: CatchContent): Promise<void> {
     return this.afterAction(basis.id, this.outbox.save(basis, content));
   }
 
@@ -139,8 +134,9 @@ export class UploadQueue {
     const now = this.ports.now();
     const due = waiting.find((draft) => this.dueAt(draft) <= now);
     if (due) {
-      this.running = this.attempt(due.id).finally(() => {
-        this.running = null;
+      this.running = true;
+      void this.attempt(due.id).finally(() => {
+        this.running = false;
         this.run();
       });
       return;
