@@ -1,0 +1,228 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"password_hash" text,
+	"display_name" text NOT NULL,
+	"folded_name" text NOT NULL,
+	"avatar_key" text,
+	"home_region" text,
+	"home_lat" double precision,
+	"home_lng" double precision,
+	"club_id" uuid,
+	"catch_count" integer DEFAULT 0 NOT NULL,
+	"pro_until" timestamp (3) with time zone,
+	"pro_grant_until" timestamp (3) with time zone,
+	"role" text DEFAULT 'angler' NOT NULL,
+	"banned_until" timestamp (3) with time zone,
+	"ban_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_catch_count" CHECK ("users"."catch_count" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"followee_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id"),
+	CONSTRAINT "follows_not_self" CHECK ("follows"."follower_id" <> "follows"."followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"product" text NOT NULL,
+	"provider" text NOT NULL,
+	"transaction_id" text NOT NULL,
+	"status" text NOT NULL,
+	"period_end" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "purchases_provider_transactionId_unique" UNIQUE("provider","transaction_id")
+);
+--> statement-breakpoint
+CREATE TABLE "catches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"water_id" uuid,
+	"species" text NOT NULL,
+	"length_cm" double precision,
+	"weight_kg" double precision,
+	"caught_at" timestamp (3) with time zone NOT NULL,
+	"method" text,
+	"bait" text,
+	"notes" text,
+	"lat" double precision,
+	"lng" double precision,
+	"spot_public" boolean DEFAULT false NOT NULL,
+	"visibility" text DEFAULT 'public' NOT NULL,
+	"status" text DEFAULT 'published' NOT NULL,
+	"hidden_reason" text,
+	"photo_keys" text[] NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "catches_private_spot" CHECK (not ("catches"."spot_public" and "catches"."visibility" = 'private')),
+	CONSTRAINT "catches_photos" CHECK (cardinality("catches"."photo_keys") between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_catches" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "clubs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"region" text NOT NULL,
+	"folded" text NOT NULL,
+	"member_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "clubs_folded_region_unique" UNIQUE("folded","region")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"key" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"purpose" text,
+	"ref_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" text PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
+	"name" text NOT NULL,
+	"payload" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"run_at" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"reset_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "server_values" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"catch_id" uuid NOT NULL,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"status" text DEFAULT 'visible' NOT NULL,
+	"hidden_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "likes" (
+	"catch_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "likes_catch_id_user_id_pk" PRIMARY KEY("catch_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"water_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"text" text NOT NULL,
+	"status" text DEFAULT 'visible' NOT NULL,
+	"hidden_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_authorId_waterId_unique" UNIQUE("author_id","water_id"),
+	CONSTRAINT "reviews_stars" CHECK ("reviews"."stars" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "saved_waters" (
+	"user_id" uuid NOT NULL,
+	"water_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_waters_user_id_water_id_pk" PRIMARY KEY("user_id","water_id")
+);
+--> statement-breakpoint
+CREATE TABLE "water_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"water_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"status" text DEFAULT 'visible' NOT NULL,
+	"hidden_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "water_photos_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
+CREATE TABLE "waters" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"folded" text NOT NULL,
+	"type" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"region" text NOT NULL,
+	"gauge_id" text,
+	"credit" text,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "catches" ADD CONSTRAINT "catches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "catches" ADD CONSTRAINT "catches_water_id_waters_id_fk" FOREIGN KEY ("water_id") REFERENCES "public"."waters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_catch_id_catches_id_fk" FOREIGN KEY ("catch_id") REFERENCES "public"."catches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_catch_id_catches_id_fk" FOREIGN KEY ("catch_id") REFERENCES "public"."catches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_water_id_waters_id_fk" FOREIGN KEY ("water_id") REFERENCES "public"."waters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_waters" ADD CONSTRAINT "saved_waters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_waters" ADD CONSTRAINT "saved_waters_water_id_waters_id_fk" FOREIGN KEY ("water_id") REFERENCES "public"."waters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_photos" ADD CONSTRAINT "water_photos_water_id_waters_id_fk" FOREIGN KEY ("water_id") REFERENCES "public"."waters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_photos" ADD CONSTRAINT "water_photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_club_id_index" ON "users" USING btree ("club_id");--> statement-breakpoint
+CREATE INDEX "users_home_lat_home_lng_index" ON "users" USING btree ("home_lat","home_lng");--> statement-breakpoint
+CREATE INDEX "users_folded_name_trigrams" ON "users" USING gin ("folded_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "follows_followee_id_follower_id_index" ON "follows" USING btree ("followee_id","follower_id");--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "catches_owner_id_caught_at_id_index" ON "catches" USING btree ("owner_id","caught_at","id");--> statement-breakpoint
+CREATE INDEX "catches_owner_id_created_at_id_index" ON "catches" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "catches_created_at_id_owner_id_index" ON "catches" USING btree ("created_at","id","owner_id");--> statement-breakpoint
+CREATE INDEX "catches_water_id_caught_at_id_index" ON "catches" USING btree ("water_id","caught_at","id");--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_ref_id_index" ON "media" USING btree ("ref_id");--> statement-breakpoint
+CREATE INDEX "media_unattached" ON "media" USING btree ("created_at") WHERE "media"."purpose" is null;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "jobs_run_at_index" ON "jobs" USING btree ("run_at");--> statement-breakpoint
+CREATE INDEX "comments_catch_id_created_at_id_index" ON "comments" USING btree ("catch_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "likes_user_id_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reviews_water_id_created_at_id_index" ON "reviews" USING btree ("water_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "water_photos_water_id_created_at_id_index" ON "water_photos" USING btree ("water_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "water_photos_uploader_id_index" ON "water_photos" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "waters_folded_index" ON "waters" USING btree ("folded");--> statement-breakpoint
+CREATE INDEX "waters_lat_lng_index" ON "waters" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "waters_folded_trigrams" ON "waters" USING gin ("folded" gin_trgm_ops);

@@ -1,0 +1,48 @@
+import { roles } from '@petri/contract/profile';
+import { sql } from 'drizzle-orm';
+import { check, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { clubs } from '../clubs/tables';
+import { instant } from '../platform/database/columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().unique(),
+    passwordHash: text(),
+    displayName: text().notNull(),
+    /** `foldText` of the display name, for search. */
+    foldedName: text().notNull(),
+    avatarKey: text(),
+    homeRegion: text(),
+    homeLat: doublePrecision(),
+    homeLng: doublePrecision(),
+    clubId: uuid().references(() => clubs.id, { onDelete: 'set null' }),
+    catchCount: integer().notNull().default(0),
+    proUntil: instant(),
+    proGrantUntil: instant(),
+    role: text({ enum: roles }).notNull().default('angler'),
+    bannedUntil: instant(),
+    banReason: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.clubId),
+    index().on(table.homeLat, table.homeLng),
+    index('users_folded_name_trigrams').using('gin', table.foldedName.op('gin_trgm_ops')),
+    check('users_catch_count', sql`${table.catchCount} >= 0`),
+  ],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    tokenHash: text().notNull().unique(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    lastUsedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

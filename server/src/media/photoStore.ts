@@ -1,0 +1,41 @@
+import { dayMs } from '@petri/contract/berlinTime';
+import { photoSizes, type PhotoSize } from '@petri/contract/media';
+import { and, eq, isNull, lt } from 'drizzle-orm';
+import { randomBytes } from 'node:crypto';
+import type { AppContext } from '../platform/context';
+import type { Job } from '../platform/jobs';
+import { makeRenditions } from './renditions';
+import { media } from './tables';
+
+const unattachedLifeMs = 2 * dayMs;
+
+/** Queued by the database for each deleted row. */
+export const removeFilesJob: Job<{ key: string }> = { name: 'media.remove_files' };
+
+export const fileNameOf = (key: string, size: PhotoSize): string => `${key}-${size}.jpg`;
+
+/** Stores an upload in every size, and gives its key once all are safe. */
+export async function storePhoto(context: AppContext, ownerId: string, upload: Buffer): Promise<string> {
+  const { db, storage } = context;
+  const renditions = await makeRenditions(upload);
+  const key = randomBytes(16).toString('hex');
+  // The row comes first, so that the sweep finds whatever a crash leaves behind.
+  await db.insert(media).values({ key, ownerId, createdAt: context.now() });
+  const writes = await Promise.allSettled(
+    renditions.map(([size, bytes]) => storage.write(fileNameOf(key, size), bytes)),
+  );
+  const failure = writes.find((write) => write.status === 'rejected');
+  if (!failure) return key;
+  await removeFiles(context, { key });
+  await db.delete(media).where(eq(media.key, key));
+  throw failure.reason;
+}
+
+export async function removeFiles({ storage }: AppContext, { key }: { key: string }): Promise<void> {
+  await Promise.all(photoSizes.map((size) => storage.remove(fileNameOf(key, size))));
+}
+
+export async function sweepUnattached({ db, now }: AppContext): Promise<void> {
+  const oldest = new Date(now().getTime() - unattachedLifeMs);
+  await db.delete(media).where(and(isNull(media.purpose), lt(media.createdAt, oldest)));
+}

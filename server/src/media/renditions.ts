@@ -1,0 +1,63 @@
+import { photoEdges, photoLimits, photoSizes, type PhotoSize } from '@petri/contract/media';
+import sharp from 'sharp';
+import { ApiError } from '../platform/errors';
+
+// libvips would also open SVG, TIFF and more, each a parser that strangers could reach.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+sharp.cache(false);
+
+const heifBrand = /^ftyp(hei[cxms]|hev[cx]|m[is]f1)/;
+
+function unsupported(upload: Buffer): ApiError {
+  const wording = heifBrand.test(upload.toString('latin1', 4, 12))
+    ? {
+        en: 'This photo is in HEIC format. Save it as JPEG and try again.',
+        de: 'Dieses Foto ist im HEIC-Format. Speichere es als JPEG und versuche es erneut.',
+      }
+    : {
+        en: 'The file is not a JPEG, PNG or WebP photo.',
+        de: 'Die Datei ist kein JPEG-, PNG- oder WebP-Foto.',
+      };
+  return new ApiError(415, 'unsupported_photo', wording);
+}
+
+async function assertWithinLimits(upload: Buffer): Promise<void> {
+  const size = await Promise.resolve()
+    .then(() => sharp(upload, { limitInputPixels: false }).metadata())
+    .catch(() => Promise.reject(unsupported(upload)));
+  if (size.width * size.height <= photoLimits.pixels) return;
+  const megapixels = photoLimits.pixels / 1e6;
+  throw new ApiError(413, 'photo_too_large', {
+    en: `The photo has more than ${megapixels} megapixels.`,
+    de: `Das Foto hat mehr als ${megapixels} Megapixel.`,
+  });
+}
+
+const fitting = (size: PhotoSize) =>
+  ({ width: photoEdges[size], height: photoEdges[size], fit: 'inside', withoutEnlargement: true }) as const;
+
+/** The JPEG of each size: upright, in sRGB, and made from bare pixels so that no metadata survives. */
+export async function makeRenditions(upload: Buffer): Promise<[PhotoSize, Buffer][]> {
+  await assertWithinLimits(upload);
+  const { data, info } = await sharp(upload, { failOn: 'error', autoOrient: true })
+    .resize(fitting('full'))
+    .flatten({ background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => {
+      throw new ApiError(400, 'damaged_photo', {
+        en: 'The photo is damaged or incomplete.',
+        de: 'Das Foto ist beschädigt oder unvollständig.',
+      });
+    });
+  const raw = { width: info.width, height: info.height, channels: info.channels };
+  const encode = (size: PhotoSize): Promise<Buffer> =>
+    sharp(data, { raw })
+      .resize(fitting(size))
+      .jpeg({ quality: photoLimits.jpegQuality * 100 })
+      .toBuffer();
+  return Promise.all(photoSizes.map(async (size) => [size, await encode(size)] as [PhotoSize, Buffer]));
+}

@@ -1,0 +1,47 @@
+import { accountsSubject } from './accounts/subject';
+import { anglersSubject } from './anglers/subject';
+import { billingSubject } from './billing/subject';
+import { catalogueSubject } from './catalogue/subject';
+import { catchesSubject } from './catches/subject';
+import { chatSubject } from './chat/subject';
+import { clubsSubject } from './clubs/subject';
+import { feedbackSubject } from './feedback/subject';
+import { forumSubject } from './forum/subject';
+import { levelsSubject } from './levels/subject';
+import { mediaSubject } from './media/subject';
+import { moderationSubject } from './moderation/subject';
+import { notificationsSubject } from './notifications/subject';
+import type { Subject } from './platform/subject';
+import { upkeep } from './platform/upkeep';
+import { socialSubject } from './social/subject';
+import { socketSubject } from './socket/subject';
+import { statisticsSubject } from './statistics/subject';
+import { watersSubject } from './waters/subject';
+import { weatherSubject } from './weather/subject';
+
+const contentSubjects: Subject[] = [
+  accountsSubject,
+  socketSubject,
+  catalogueSubject,
+  anglersSubject,
+  billingSubject,
+  catchesSubject,
+  statisticsSubject,
+  watersSubject,
+  weatherSubject,
+  levelsSubject,
+  socialSubject,
+  notificationsSubject,
+  clubsSubject,
+  chatSubject,
+  forumSubject,
+  moderationSubject,
+  feedbackSubject,
+];
+
+/** In the order in which they start and add their samples to the demo. */
+export const subjects: Subject[] = [
+  upkeep,
+  ...contentSubjects,
+  mediaSubject(contentSubjects.flatMap((subject) => subject.photoAccess ?? [])),
+];
