@@ -22,7 +22,7 @@ export class Fields<Name extends string> {
       );
     }
     const text = cell
-      .replace(/\p{Cf}|\p{Surrogate}/gu, '')
+      .replace(/(?!\u200D)\p{Cf}|\p{Surrogate}/gu, '')
       .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim();
     return noValue.test(text) ? null : text.normalize();
