@@ -42,9 +42,22 @@ CREATE TABLE "purchases" (
 	"product" text NOT NULL,
 	"provider" text NOT NULL,
 	"transaction_id" text NOT NULL,
+	"subscription_id" text NOT NULL,
+	"replaces" text,
 	"status" text NOT NULL,
 	"period_end" timestamp (3) with time zone NOT NULL,
+	"stated_at" timestamp (3) with time zone NOT NULL,
+	"recheck_at" timestamp (3) with time zone,
 	CONSTRAINT "purchases_provider_transactionId_unique" UNIQUE("provider","transaction_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"subscription_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"product" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "catches" (
@@ -84,6 +97,39 @@ CREATE TABLE "clubs" (
 	"folded" text NOT NULL,
 	"member_count" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "clubs_folded_region_unique" UNIQUE("folded","region")
+);
+--> statement-breakpoint
+CREATE TABLE "gauge_averages" (
+	"gauge_id" text NOT NULL,
+	"month" integer NOT NULL,
+	"mean_level_cm" double precision NOT NULL,
+	"first_year" integer NOT NULL,
+	"last_year" integer NOT NULL,
+	CONSTRAINT "gauge_averages_gauge_id_month_pk" PRIMARY KEY("gauge_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "gauge_days" (
+	"gauge_id" text NOT NULL,
+	"day" date NOT NULL,
+	"mean_level_cm" double precision NOT NULL,
+	"hours" integer NOT NULL,
+	CONSTRAINT "gauge_days_gauge_id_day_pk" PRIMARY KEY("gauge_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "gauge_readings" (
+	"gauge_id" text NOT NULL,
+	"measured_at" timestamp (3) with time zone NOT NULL,
+	"level_cm" double precision,
+	"water_temp_c" double precision,
+	CONSTRAINT "gauge_readings_gauge_id_measured_at_pk" PRIMARY KEY("gauge_id","measured_at")
+);
+--> statement-breakpoint
+CREATE TABLE "gauges" (
+	"id" text PRIMARY KEY NOT NULL,
+	"water_name" text,
+	"lat" double precision,
+	"lng" double precision,
+	"sample" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -182,11 +228,37 @@ CREATE TABLE "waters" (
 	"rating_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "undated_weather_files" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"first_imported_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "weather_points" (
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"sample" boolean NOT NULL,
+	"name" text,
+	"credit" text,
+	"as_of" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"digest" text NOT NULL,
+	"series" jsonb NOT NULL,
+	CONSTRAINT "weather_points_lat_lng_sample_pk" PRIMARY KEY("lat","lng","sample")
+);
+--> statement-breakpoint
+CREATE TABLE "weather_refresh" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"running" boolean NOT NULL,
+	"failed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sandbox_orders" ADD CONSTRAINT "sandbox_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catches" ADD CONSTRAINT "catches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catches" ADD CONSTRAINT "catches_water_id_waters_id_fk" FOREIGN KEY ("water_id") REFERENCES "public"."waters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -208,6 +280,11 @@ CREATE INDEX "users_home_lat_home_lng_index" ON "users" USING btree ("home_lat",
 CREATE INDEX "users_folded_name_trigrams" ON "users" USING gin ("folded_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "follows_followee_id_follower_id_index" ON "follows" USING btree ("followee_id","follower_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "purchases_subscription_id_index" ON "purchases" USING btree ("subscription_id");--> statement-breakpoint
+CREATE INDEX "purchases_replaces_index" ON "purchases" USING btree ("replaces");--> statement-breakpoint
+CREATE INDEX "purchases_recheck_at_index" ON "purchases" USING btree ("recheck_at");--> statement-breakpoint
+CREATE INDEX "purchases_period_end_index" ON "purchases" USING btree ("period_end") WHERE "purchases"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "sandbox_orders_user_id_expires_at_index" ON "sandbox_orders" USING btree ("user_id","expires_at");--> statement-breakpoint
 CREATE INDEX "catches_owner_id_caught_at_id_index" ON "catches" USING btree ("owner_id","caught_at","id");--> statement-breakpoint
 CREATE INDEX "catches_owner_id_created_at_id_index" ON "catches" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "catches_created_at_id_owner_id_index" ON "catches" USING btree ("created_at","id","owner_id");--> statement-breakpoint
@@ -225,4 +302,5 @@ CREATE INDEX "water_photos_water_id_created_at_id_index" ON "water_photos" USING
 CREATE INDEX "water_photos_uploader_id_index" ON "water_photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "waters_folded_index" ON "waters" USING btree ("folded");--> statement-breakpoint
 CREATE INDEX "waters_lat_lng_index" ON "waters" USING btree ("lat","lng");--> statement-breakpoint
-CREATE INDEX "waters_folded_trigrams" ON "waters" USING gin ("folded" gin_trgm_ops);
+CREATE INDEX "waters_folded_trigrams" ON "waters" USING gin ("folded" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "weather_points_as_of_index" ON "weather_points" USING btree ("as_of");

@@ -1,3 +1,40 @@
+import { dayMs, minuteMs } from '@petri/contract/berlinTime';
+import { lt, max } from 'drizzle-orm';
+import { importFiles } from '../importing/command';
+import { recurringJob } from '../platform/jobs';
 import type { Subject } from '../platform/subject';
+import { importWeatherFile } from './importWeather';
+import { markSourceDue, refresherOf } from './refresh';
+import { weatherRoutes } from './routes';
+import { importSampleWeather } from './sampleWeather';
+import { weatherPoints, weatherRefresh } from './tables';
 
-export const weatherSubject: Subject = {};
+export const weatherSubject: Subject = {
+  routes: weatherRoutes,
+  start: markSourceDue,
+  stop: (context) => refresherOf(context).stop(),
+  demo: ({ context }) => importSampleWeather(context),
+  jobs: [
+    // So that the first angler of the morning finds fresh weather, and the past hours have no gap.
+    recurringJob('weather.refresh', 5 * minuteMs, (context) => refresherOf(context).startIfDue()),
+    recurringJob('weather.forget', dayMs, ({ db, now }) =>
+      db.delete(weatherPoints).where(lt(weatherPoints.asOf, new Date(now().getTime() - 30 * dayMs))),
+    ),
+  ],
+  commands: [
+    {
+      name: 'import weather',
+      description: 'Import forecasts from MOSMIX (KML, KMZ) or CSV files',
+      arguments: '<file...>',
+      run: (context, call) =>
+        importFiles(call, (path, report) => importWeatherFile(context, path, { report })),
+    },
+  ],
+  async health({ db, now }) {
+    const [newest] = await db.select({ asOf: max(weatherPoints.asOf) }).from(weatherPoints);
+    const [refresh] = await db.select().from(weatherRefresh);
+    const asOf = newest?.asOf ?? null;
+    const ageMinutes = asOf && Math.max(0, Math.floor((now().getTime() - asOf.getTime()) / minuteMs));
+    return { weather: { asOf, ageMinutes, lastReadFailed: refresh?.failed ?? false } };
+  },
+};
