@@ -99,6 +99,27 @@ CREATE TABLE "clubs" (
 	CONSTRAINT "clubs_folded_region_unique" UNIQUE("folded","region")
 );
 --> statement-breakpoint
+CREATE TABLE "forum_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"status" text DEFAULT 'visible' NOT NULL,
+	"hidden_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "forum_threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"category" text NOT NULL,
+	"author_id" uuid,
+	"title" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"hidden_reason" text,
+	"last_post_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "gauge_averages" (
 	"gauge_id" text NOT NULL,
 	"month" integer NOT NULL,
@@ -261,6 +282,9 @@ ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "sandbox_orders" ADD CONSTRAINT "sandbox_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catches" ADD CONSTRAINT "catches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catches" ADD CONSTRAINT "catches_water_id_waters_id_fk" FOREIGN KEY ("water_id") REFERENCES "public"."waters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_posts" ADD CONSTRAINT "forum_posts_thread_id_forum_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."forum_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_posts" ADD CONSTRAINT "forum_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_threads" ADD CONSTRAINT "forum_threads_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -289,6 +313,10 @@ CREATE INDEX "catches_owner_id_caught_at_id_index" ON "catches" USING btree ("ow
 CREATE INDEX "catches_owner_id_created_at_id_index" ON "catches" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "catches_created_at_id_owner_id_index" ON "catches" USING btree ("created_at","id","owner_id");--> statement-breakpoint
 CREATE INDEX "catches_water_id_caught_at_id_index" ON "catches" USING btree ("water_id","caught_at","id");--> statement-breakpoint
+CREATE INDEX "forum_posts_thread_id_created_at_id_index" ON "forum_posts" USING btree ("thread_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "forum_posts_author_id_index" ON "forum_posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "forum_threads_category_last_post_at_id_index" ON "forum_threads" USING btree ("category","last_post_at","id");--> statement-breakpoint
+CREATE INDEX "forum_threads_author_id_index" ON "forum_threads" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_ref_id_index" ON "media" USING btree ("ref_id");--> statement-breakpoint
 CREATE INDEX "media_unattached" ON "media" USING btree ("created_at") WHERE "media"."purpose" is null;--> statement-breakpoint
