@@ -1,4 +1,4 @@
-import { openApp, type App } from '../app';
+import { openApp } from '../app';
 import { folderInUse } from '../platform/dataFolder';
 import { readCoreSettings, type Environment } from '../platform/settings';
 import { runCommand } from './commands';
@@ -14,7 +14,7 @@ function stopSignal(): Promise<void> {
 }
 
 /** Serves until SIGINT or SIGTERM, then lets open requests and running jobs finish. */
-export async function serve(env: Environment, prepare?: (app: App) => Promise<void>): Promise<void> {
+export async function serve(env: Environment): Promise<void> {
   const { DATABASE_URL, DATA_DIR, HOST, PORT } = readCoreSettings(env);
   if (!DATABASE_URL && (await reachRunningServer(DATA_DIR))?.destroy()) throw folderInUse(DATA_DIR);
   terminal.print(`Opening ${DATABASE_URL ? 'PostgreSQL' : `the embedded database in ${DATA_DIR}`} …`);
@@ -24,7 +24,6 @@ export async function serve(env: Environment, prepare?: (app: App) => Promise<vo
       ? undefined
       : await listenForCommands(DATA_DIR, (request, output) => runCommand(app.context, request, output));
     control?.unref();
-    await prepare?.(app);
     const stopped = stopSignal();
     const address = await app.router.fastify.listen({ host: HOST, port: PORT });
     app.jobs.start();

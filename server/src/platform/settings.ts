@@ -15,7 +15,6 @@ export function readSettings<Shape extends z.ZodType>(shape: Shape, env: Environ
 const coreSettings = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
   HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   DATA_DIR: z
     .string()
     .default('data')

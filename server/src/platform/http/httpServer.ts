@@ -7,6 +7,7 @@ import type { Subject } from '../subject';
 import { sendError } from './errorHandler';
 import { openApiDocument } from './openApi';
 import { Router } from './router';
+import { addSecurityHeaders } from './securityHeaders';
 import { serveWebApp } from './webApp';
 
 const jsonBytes = 256 * 1024;
@@ -30,6 +31,7 @@ export async function createHttpServer(context: AppContext, subjects: Subject[])
     frameworkErrors: sendError,
   });
   fastify.setErrorHandler(sendError);
+  addSecurityHeaders(fastify);
   acceptEmptyJson(fastify);
   await fastify.register(fastifyMultipart);
 
