@@ -1,7 +1,7 @@
 import fastifyMultipart from '@fastify/multipart';
 import { getHealth, getOpenApi } from '@petri/contract/service';
 import { sql } from 'drizzle-orm';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { AppContext } from '../context';
 import type { Subject } from '../subject';
 import { sendError } from './errorHandler';
@@ -24,7 +24,7 @@ export async function createHttpServer(context: AppContext, subjects: Subject[])
   const fastify = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     // Addresses carry positions and search terms.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: jsonBytes,
     requestTimeout: 300_000,
     trustProxy: context.settings.TRUSTED_PROXIES ?? false,
