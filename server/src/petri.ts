@@ -1,7 +1,9 @@
 import { CommanderError } from 'commander';
+import { resolve } from 'node:path';
+import { restoreBackup } from './backup/restore';
 import { dispatchCommand } from './cli/commands';
 import { explain } from './cli/explain';
-import { createProgram } from './cli/program';
+import { createProgram, operatorFolder } from './cli/program';
 import { serve } from './cli/serve';
 import { serveDemo } from './cli/serveDemo';
 import { printFailure, terminal } from './cli/terminal';
@@ -15,6 +17,10 @@ program
   .command('demo')
   .description('Serve a sample community from a data folder of its own')
   .action(() => serveDemo(process.env));
+program
+  .command('restore <file>')
+  .description('Load a backup into an empty database')
+  .action((file: string) => restoreBackup(process.env, resolve(operatorFolder, file), terminal.print));
 
 try {
   await program.parseAsync();

@@ -1,4 +1,5 @@
 import { openApp } from '../app';
+import { backupCommand } from '../backup/backup';
 import type { AppContext } from '../platform/context';
 import { OperatorError } from '../platform/errors';
 import { createLog } from '../platform/log';
@@ -7,7 +8,7 @@ import type { Command } from '../platform/subject';
 import { subjects } from '../subjects';
 import { reachRunningServer, sendCommand, type CommandRequest, type Output } from './controlSocket';
 
-export const commands: Command[] = subjects.flatMap((subject) => subject.commands ?? []);
+export const commands: Command[] = [...subjects.flatMap((subject) => subject.commands ?? []), backupCommand];
 
 export async function runCommand(
   context: AppContext,

@@ -4,6 +4,10 @@ import type { Command } from '../platform/subject';
 import { commands } from './commands';
 import type { CommandRequest } from './controlSocket';
 
+/** Where the command was typed; npm runs scripts in the project's root. */
+export const operatorFolder =
+  (process.env.npm_lifecycle_event === 'petri' && process.env.INIT_CWD) || process.cwd();
+
 function addCommand(
   program: Program,
   command: Command,
@@ -18,9 +22,7 @@ function addCommand(
   leaf.description(command.description);
   if (command.arguments) leaf.arguments(command.arguments);
   for (const [flags, description] of Object.entries(command.options ?? {})) leaf.option(flags, description);
-  // npm runs scripts in the project's root and notes where it was called.
-  const cwd = (process.env.npm_lifecycle_event === 'petri' && process.env.INIT_CWD) || process.cwd();
-  leaf.action(() => run({ name: command.name, args: leaf.args, options: leaf.opts(), cwd }));
+  leaf.action(() => run({ name: command.name, args: leaf.args, options: leaf.opts(), cwd: operatorFolder }));
 }
 
 /** Lists "import waters" and its siblings, where commander would only list "import". */

@@ -1,13 +1,15 @@
-import { dayMs } from '@petri/contract/berlinTime';
+import { dayMs, minuteMs } from '@petri/contract/berlinTime';
 import { photoSizes, type PhotoSize } from '@petri/contract/media';
 import { and, eq, isNull, lt } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import type { AppContext } from '../platform/context';
-import type { Job } from '../platform/jobs';
+import { enqueue, type Job } from '../platform/jobs';
+import { readServerValue, writeServerValue } from '../platform/serverValues';
 import { makeRenditions } from './renditions';
 import { media } from './tables';
 
 const unattachedLifeMs = 2 * dayMs;
+const heldUntilName = 'media_held_until';
 
 /** Queued by the database for each deleted row. */
 export const removeFilesJob: Job<{ key: string }> = { name: 'media.remove_files' };
@@ -31,7 +33,18 @@ export async function storePhoto(context: AppContext, ownerId: string, upload: B
   throw failure.reason;
 }
 
-export async function removeFiles({ storage }: AppContext, { key }: { key: string }): Promise<void> {
+/** Keeps the files of deleted photos for ten more minutes, so that a running backup finds all that it lists. */
+export function holdFiles({ db, now }: AppContext): Promise<void> {
+  return writeServerValue(db, heldUntilName, new Date(now().getTime() + 10 * minuteMs).toISOString());
+}
+
+export async function removeFilesUnlessHeld(context: AppContext, photo: { key: string }): Promise<void> {
+  const heldUntil = new Date((await readServerValue(context.db, heldUntilName)) ?? 0);
+  if (heldUntil > context.now()) await enqueue(context.db, removeFilesJob, photo, heldUntil);
+  else await removeFiles(context, photo);
+}
+
+async function removeFiles({ storage }: AppContext, { key }: { key: string }): Promise<void> {
   await Promise.all(photoSizes.map((size) => storage.remove(fileNameOf(key, size))));
 }
 

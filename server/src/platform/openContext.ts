@@ -11,9 +11,12 @@ import { listenForEvents } from './events';
 import { createLog } from './log';
 import { readCoreSettings, type Environment, type Settings } from './settings';
 import { folderStorage } from './storage/folderStorage';
+import { s3Storage } from './storage/s3Storage';
 
-/** Parts that tests replace. */
+/** Departures from the usual start, for tests and restores. */
 export interface Replacements {
+  /** Stops at the schema of an earlier release. */
+  migrationCount?: number;
   engine?: Engine;
   log?: Logger;
   now?: () => Date;
@@ -35,10 +38,10 @@ async function connect(settings: Settings, log: Logger, engine?: Engine): Promis
 export async function openContext(env: Environment, replacements: Replacements = {}): Promise<OpenContext> {
   const settings = readCoreSettings(env);
   const { log = createLog(settings.LOG_LEVEL), now = () => new Date(), engine } = replacements;
-  const storage = folderStorage(join(settings.DATA_DIR, 'media'));
+  const storage = env.S3_URL ? s3Storage(env) : folderStorage(join(settings.DATA_DIR, 'media'));
   const connection = await connect(settings, log, engine);
   try {
-    const db = await openDatabase(connection, log);
+    const db = await openDatabase(connection, log, replacements.migrationCount);
     const events = await listenForEvents(connection, log);
     const context = { db, embedded: connection.embedded, storage, events, log, settings, env, now };
     return { context, close: connection.close };

@@ -1,6 +1,6 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { PgDialect, type PgDatabase, type PgSession } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { migrationsFolder } from '../../paths';
@@ -22,11 +22,12 @@ function handleFor(client: pg.Pool | pg.PoolClient): NodePgDatabase {
   return handle;
 }
 
-async function runMigrations(pool: pg.Pool): Promise<void> {
+async function runMigrations(pool: pg.Pool, count?: number): Promise<void> {
   const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [migrationLock]);
-    await migrate(handleFor(client), { migrationsFolder });
+    const migrations = readMigrationFiles({ migrationsFolder }).slice(0, count);
+    await new PgDialect().migrate(migrations, handleFor(client)._.session as PgSession, { migrationsFolder });
     await client.query('select pg_advisory_unlock($1)', [migrationLock]);
   } finally {
     client.release();
@@ -34,14 +35,18 @@ async function runMigrations(pool: pg.Pool): Promise<void> {
 }
 
 /** Migrates the database and gives the handle that all queries use. */
-export async function openDatabase(connection: Connection, log: Logger): Promise<Database> {
+export async function openDatabase(
+  connection: Connection,
+  log: Logger,
+  migrationCount?: number,
+): Promise<Database> {
   const { pool } = connection;
   // Without listeners, a dropped connection would end the process.
   pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
   pool.on('connect', (client) =>
     client.on('error', (err) => log.warn({ err }, 'lost a database connection')),
   );
-  await runMigrations(pool);
+  await runMigrations(pool, migrationCount);
 
   const db = handleFor(pool);
   // Drizzle's own version keeps the connection for ever when BEGIN fails, and gives up on a deadlock.
