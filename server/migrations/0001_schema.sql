@@ -99,6 +99,15 @@ CREATE TABLE "clubs" (
 	CONSTRAINT "clubs_folded_region_unique" UNIQUE("folded","region")
 );
 --> statement-breakpoint
+CREATE TABLE "catch_counts" (
+	"water" text NOT NULL,
+	"species" text NOT NULL,
+	"facet" text NOT NULL,
+	"value" text NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "catch_counts_water_species_facet_value_pk" PRIMARY KEY("water","species","facet","value")
+);
+--> statement-breakpoint
 CREATE TABLE "forum_posts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"thread_id" uuid NOT NULL,
@@ -313,6 +322,8 @@ CREATE INDEX "catches_owner_id_caught_at_id_index" ON "catches" USING btree ("ow
 CREATE INDEX "catches_owner_id_created_at_id_index" ON "catches" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "catches_created_at_id_owner_id_index" ON "catches" USING btree ("created_at","id","owner_id");--> statement-breakpoint
 CREATE INDEX "catches_water_id_caught_at_id_index" ON "catches" USING btree ("water_id","caught_at","id");--> statement-breakpoint
+CREATE INDEX "catch_counts_water_species_facet_count_index" ON "catch_counts" USING btree ("water","species","facet","count");--> statement-breakpoint
+CREATE INDEX "catch_counts_emptied" ON "catch_counts" USING btree ("count") WHERE "catch_counts"."count" = 0;--> statement-breakpoint
 CREATE INDEX "forum_posts_thread_id_created_at_id_index" ON "forum_posts" USING btree ("thread_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "forum_posts_author_id_index" ON "forum_posts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "forum_threads_category_last_post_at_id_index" ON "forum_threads" USING btree ("category","last_post_at","id");--> statement-breakpoint

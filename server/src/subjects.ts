@@ -5,6 +5,7 @@ import { catalogueSubject } from './catalogue/subject';
 import { catchesSubject } from './catches/subject';
 import { chatSubject } from './chat/subject';
 import { clubsSubject } from './clubs/subject';
+import { communityStatisticsSubject } from './communityStatistics/subject';
 import { feedbackSubject } from './feedback/subject';
 import { forumSubject } from './forum/subject';
 import { levelsSubject } from './levels/subject';
@@ -27,6 +28,7 @@ const contentSubjects: Subject[] = [
   billingSubject,
   catchesSubject,
   statisticsSubject,
+  communityStatisticsSubject,
   watersSubject,
   weatherSubject,
   levelsSubject,

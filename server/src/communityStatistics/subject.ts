@@ -11,7 +11,8 @@ export const communityStatisticsSubject: Subject = {
   routes(router, context) {
     router.handle(getWaterStatistics, async ({ params, query }) => {
       const answer = await communityFiguresOf(context, { waterId: params.id, species: query.species });
-      if (!answer.enoughData && !(await context.db.$count(waters, eq(waters.id, params.id)))) throw notFound();
+      if (!answer.enoughData && !(await context.db.$count(waters, eq(waters.id, params.id))))
+        throw notFound();
       return answer;
     });
     router.handle(getSpeciesStatistics, ({ params }) => communityFiguresOf(context, { species: params.key }));
