@@ -14,8 +14,8 @@ interface Props {
 }
 
 function initials(name: string): string {
-  return name
-    .split(/\s+/, 2)
+  return (name.match(/[\p{L}\p{N}]+/gu) ?? [name])
+    .slice(0, 2)
     .map(([first]) => first)
     .join('')
     .toUpperCase();
