@@ -1,4 +1,4 @@
-import { integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 export const clubs = pgTable(
   'clubs',
@@ -6,8 +6,15 @@ export const clubs = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     name: text().notNull(),
     region: text().notNull(),
+    /** `clubKey` of the name. */
     folded: text().notNull(),
     memberCount: integer().notNull().default(0),
+    /** The sequence of the chat's newest message. */
+    lastSequence: integer().notNull().default(0),
   },
-  (table) => [unique().on(table.folded, table.region)],
+  (table) => [
+    unique().on(table.folded, table.region),
+    index('clubs_folded_trigrams').using('gin', table.folded.op('gin_trgm_ops')),
+    index().on(table.region),
+  ],
 );
