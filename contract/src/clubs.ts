@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idParams, pageOf, ref, text } from './fields';
+import { ruleMessage } from './language';
 import { author, profile } from './profile';
 import { defineRoute } from './route';
 
@@ -12,7 +13,15 @@ const club = z.object({
 });
 export type Club = z.infer<typeof club>;
 
-export const clubInput = z.object({ name: text(3, 120), region: text(2, 60) });
+const needsLetters = ruleMessage({
+  en: 'The name needs letters or digits.',
+  de: 'Der Name braucht Buchstaben oder Ziffern.',
+});
+
+export const clubInput = z.object({
+  name: text(3, 120).regex(/[\p{L}\p{N}]/u, needsLetters),
+  region: text(2, 60),
+});
 export type ClubInput = z.infer<typeof clubInput>;
 
 const search = z.object({ q: text(0, 120).default('') });

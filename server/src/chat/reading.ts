@@ -8,14 +8,19 @@ import type { Database } from '../platform/database/database';
 import { chatMessages } from './tables';
 
 /** The one rule for who reads a message and sees its photo, among the members of its club. */
-export function messageVisibleTo(viewerId: string): SQL | undefined {
+function messageVisibleTo(viewerId: string): SQL | undefined {
   return and(
     or(eq(chatMessages.status, 'visible'), eq(chatMessages.senderId, viewerId)),
     notBlocked(viewerId, chatMessages.senderId),
   );
 }
 
-async function read(db: Database, viewer: Viewer, range: SQL | undefined, order: SQL): Promise<ChatMessage[]> {
+async function read(
+  db: Database,
+  viewer: Viewer,
+  range: SQL | undefined,
+  order: SQL,
+): Promise<ChatMessage[]> {
   if (!viewer.clubId) return [];
   const rows = await db
     .select({ ...getTableColumns(chatMessages), sender: authorColumns })
@@ -24,7 +29,11 @@ async function read(db: Database, viewer: Viewer, range: SQL | undefined, order:
     .where(and(eq(chatMessages.clubId, viewer.clubId), range, messageVisibleTo(viewer.id)))
     .orderBy(order)
     .limit(chatLimits.page + 1);
-  return rows.map(({ clubId, sentAt, ...row }) => ({ ...row, groupId: clubId, sentAt: sentAt.toISOString() }));
+  return rows.map(({ clubId, sentAt, ...row }) => ({
+    ...row,
+    groupId: clubId,
+    sentAt: sentAt.toISOString(),
+  }));
 }
 
 /** The next few messages of the viewer's club. More than a page means that others may follow. */
@@ -32,7 +41,11 @@ export function messagesAfter(db: Database, viewer: Viewer, sequence: number): P
   return read(db, viewer, gt(chatMessages.sequence, sequence), asc(chatMessages.sequence));
 }
 
-export async function messageById(db: Database, viewer: Viewer, id: string): Promise<ChatMessage | undefined> {
+export async function messageById(
+  db: Database,
+  viewer: Viewer,
+  id: string,
+): Promise<ChatMessage | undefined> {
   return (await read(db, viewer, eq(chatMessages.id, id), asc(chatMessages.sequence)))[0];
 }
 

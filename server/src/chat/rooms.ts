@@ -1,12 +1,13 @@
 import { chatLimits } from '@petri/contract/chat';
 import type { ClientFrame } from '@petri/contract/socket';
 import type { Viewer } from '../accounts/sessions';
+import { notAMember } from '../clubs/notAMember';
 import { perApp, type AppContext } from '../platform/context';
 import { orNotFound } from '../platform/errors';
 import { assertNotBanned } from '../platform/http/guard';
 import { PeerGroups, type Peer } from '../socket/peer';
 import { messageById, messagesAfter, pageBefore, sequenceOf } from './reading';
-import { messagePosted, notAMember, postMessage } from './writing';
+import { messagePosted, postMessage } from './writing';
 
 type ChatFrame = Extract<ClientFrame, { type: 'join' | 'history' | 'message' }>;
 

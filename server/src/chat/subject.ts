@@ -1,3 +1,11 @@
 import type { Subject } from '../platform/subject';
+import { messageById } from './reading';
+import { addSampleClub } from './samples';
 
-export const chatSubject: Subject = {};
+/** The chat has no routes: it speaks through the socket. */
+export const chatSubject: Subject = {
+  async photoAccess({ db }, { purpose, refId }, viewer) {
+    return purpose === 'chat' && viewer !== null && (await messageById(db, viewer, refId)) !== undefined;
+  },
+  demo: addSampleClub,
+};

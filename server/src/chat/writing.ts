@@ -2,13 +2,14 @@ import { minuteMs } from '@petri/contract/berlinTime';
 import type { ChatMessageInput } from '@petri/contract/chat';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { notAMember } from '../clubs/notAMember';
 import { clubs } from '../clubs/tables';
 import { attachPhotos } from '../media/attachments';
 import { notBlocked } from '../moderation/notBlocked';
 import { queueNotification } from '../notifications/causes';
 import type { AppContext } from '../platform/context';
 import { onlyRow } from '../platform/database/database';
-import { ApiError, forbidden } from '../platform/errors';
+import { forbidden } from '../platform/errors';
 import { publish, type Event } from '../platform/events';
 import { spend, type RateLimit } from '../platform/rateLimit';
 import { chatMessages } from './tables';
@@ -16,13 +17,6 @@ import { chatMessages } from './tables';
 export const messagePosted: Event<{ clubId: string }> = { name: 'chat.posted' };
 
 const messagesPerUser: RateLimit = { name: 'chat', max: 120, windowMs: minuteMs };
-
-export function notAMember(): ApiError {
-  return new ApiError(403, 'not_a_member', {
-    en: 'Only members of this club can use its chat.',
-    de: 'Nur Mitglieder dieses Vereins können seinen Chat nutzen.',
-  });
-}
 
 /** Stores a message. False if it was stored before. */
 export async function postMessage(
@@ -61,7 +55,16 @@ export async function postMessage(
     const mentionIds = mentioned.map((user) => user.id);
     await tx
       .insert(chatMessages)
-      .values({ id, clubId, sequence, senderId, text: text || null, photoKey, mentionIds, sentAt: context.now() });
+      .values({
+        id,
+        clubId,
+        sequence,
+        senderId,
+        text: text || null,
+        photoKey,
+        mentionIds,
+        sentAt: context.now(),
+      });
     if (mentionIds.length > 0) {
       const cause = { actorId: senderId, refId: clubId, sourceId: id, recipientIds: mentionIds };
       await queueNotification(tx, { type: 'mention', ...cause });

@@ -44,9 +44,9 @@ function receive(peer: Peer, value: unknown, byUser: PeerGroups): void {
   peer.run(({ id }) => {
     byUser.add(id, peer);
     peer.socket.once('close', () => {
- byUser.remove(id, peer);
- chatRooms(peer.context).unseat(peer);
- });
+      byUser.remove(id, peer);
+      chatRooms(peer.context).unseat(peer);
+    });
     peer.send({ type: 'ready' });
   });
 }
@@ -72,7 +72,9 @@ export const socketSubject: Subject = {
   async routes({ fastify }, context) {
     const byUser = new PeerGroups();
     const rooms = chatRooms(context);
-    context.events.on(accessChanged, ({ userId }) => byUser.of(userId).forEach((peer) => rooms.refresh(peer)));
+    context.events.on(accessChanged, ({ userId }) =>
+      byUser.of(userId).forEach((peer) => rooms.refresh(peer)),
+    );
     context.events.on(eventsMissed, () => byUser.all().forEach((peer) => rooms.refresh(peer)));
     context.events.on(frameForUsers, ({ userIds, frame }) => {
       for (const peer of userIds.flatMap((id) => byUser.of(id))) peer.send(frame);
