@@ -90,12 +90,27 @@ CREATE TABLE "deleted_catches" (
 	"id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"club_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"sender_id" uuid,
+	"text" text,
+	"photo_key" text,
+	"mention_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"status" text DEFAULT 'visible' NOT NULL,
+	"hidden_reason" text,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_messages_clubId_sequence_unique" UNIQUE("club_id","sequence")
+);
+--> statement-breakpoint
 CREATE TABLE "clubs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"region" text NOT NULL,
 	"folded" text NOT NULL,
 	"member_count" integer DEFAULT 0 NOT NULL,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "clubs_folded_region_unique" UNIQUE("folded","region")
 );
 --> statement-breakpoint
@@ -291,6 +306,9 @@ ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "sandbox_orders" ADD CONSTRAINT "sandbox_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catches" ADD CONSTRAINT "catches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "catches" ADD CONSTRAINT "catches_water_id_waters_id_fk" FOREIGN KEY ("water_id") REFERENCES "public"."waters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_photo_key_media_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forum_posts" ADD CONSTRAINT "forum_posts_thread_id_forum_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."forum_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forum_posts" ADD CONSTRAINT "forum_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forum_threads" ADD CONSTRAINT "forum_threads_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -322,6 +340,10 @@ CREATE INDEX "catches_owner_id_caught_at_id_index" ON "catches" USING btree ("ow
 CREATE INDEX "catches_owner_id_created_at_id_index" ON "catches" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "catches_created_at_id_owner_id_index" ON "catches" USING btree ("created_at","id","owner_id");--> statement-breakpoint
 CREATE INDEX "catches_water_id_caught_at_id_index" ON "catches" USING btree ("water_id","caught_at","id");--> statement-breakpoint
+CREATE INDEX "chat_messages_sender_id_index" ON "chat_messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_photo_key_index" ON "chat_messages" USING btree ("photo_key");--> statement-breakpoint
+CREATE INDEX "clubs_folded_trigrams" ON "clubs" USING gin ("folded" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "clubs_region_index" ON "clubs" USING btree ("region");--> statement-breakpoint
 CREATE INDEX "catch_counts_water_species_facet_count_index" ON "catch_counts" USING btree ("water","species","facet","count");--> statement-breakpoint
 CREATE INDEX "catch_counts_emptied" ON "catch_counts" USING btree ("count") WHERE "catch_counts"."count" = 0;--> statement-breakpoint
 CREATE INDEX "forum_posts_thread_id_created_at_id_index" ON "forum_posts" USING btree ("thread_id","created_at","id");--> statement-breakpoint
