@@ -9,6 +9,7 @@ import { communityStatisticsSubject } from './communityStatistics/subject';
 import { feedbackSubject } from './feedback/subject';
 import { forumSubject } from './forum/subject';
 import { levelsSubject } from './levels/subject';
+import { mapSubject } from './map/subject';
 import { mediaSubject } from './media/subject';
 import { moderationSubject } from './moderation/subject';
 import { notificationsSubject } from './notifications/subject';
@@ -30,6 +31,7 @@ const contentSubjects: Subject[] = [
   statisticsSubject,
   communityStatisticsSubject,
   watersSubject,
+  mapSubject,
   weatherSubject,
   levelsSubject,
   socialSubject,
