@@ -1,3 +1,4 @@
+import './services/zodWithoutEval';
 import './services/sharedChunk';
 // Imported here, the frame and Sign-in are part of the first download. Other screens follow when opened.
 import './app/_layout';
