@@ -8,7 +8,7 @@ export const mostSavedWaters = 100;
 export const searchWaters = defineRoute({
   method: 'GET',
   path: '/waters',
-  summary: 'The waters that best match a name or, without one, lie nearest to a position',
+  summary: 'The waters that best match a name or a town or, without either, lie nearest to a position',
   access: 'public',
   query: z.object({
     q: text(0, 100).optional(),
@@ -19,13 +19,17 @@ export const searchWaters = defineRoute({
   response: pageOf(water),
 });
 
+/** `credit` names whose data the entry came from. */
+const waterWithCredit = water.extend({ credit: z.string().nullable() });
+export type WaterWithCredit = z.infer<typeof waterWithCredit>;
+
 export const getWater = defineRoute({
   method: 'GET',
   path: '/waters/:id',
   summary: 'One water',
   access: 'public',
   params: idParams,
-  response: water,
+  response: waterWithCredit,
 });
 
 export const listSavedWaters = defineRoute({

@@ -1,3 +1,4 @@
+import { listWaterSpecies } from '@petri/contract/waterPage';
 import {
   getWater,
   listSavedWaters,
@@ -7,22 +8,30 @@ import {
   unsaveWater,
 } from '@petri/contract/waters';
 import { and, eq, ne } from 'drizzle-orm';
-import { ApiError, orNotFound } from '../platform/errors';
+import { ApiError } from '../platform/errors';
 import type { Subject } from '../platform/subject';
-import { findWaters, toWater } from './search';
+import { maySeePicture, pictureRoutes } from './pictures';
+import { speciesAt, toWater, waterById } from './reading';
+import { reviewRoutes } from './reviews';
+import { addWaterSamples } from './samples';
+import { findWaters } from './search';
 import { savedWaters, waters } from './tables';
 
 export const watersSubject: Subject = {
   routes(router, context) {
     const { db } = context;
-    const waterById = async (id: string): Promise<typeof waters.$inferSelect> =>
-      orNotFound((await db.select().from(waters).where(eq(waters.id, id)))[0]);
+    reviewRoutes(router, context);
+    pictureRoutes(router, context);
 
     router.handle(searchWaters, async ({ query }) => ({
       items: await findWaters(db, query),
       nextCursor: null,
     }));
-    router.handle(getWater, async ({ params }) => toWater(await waterById(params.id)));
+    router.handle(getWater, async ({ params }) => toWater(await waterById(db, params.id)));
+    router.handle(listWaterSpecies, async ({ params }) => ({
+      items: await speciesAt(db, params.id),
+      nextCursor: null,
+    }));
 
     router.handle(listSavedWaters, async ({ viewer }) => {
       const rows = await db
@@ -35,7 +44,7 @@ export const watersSubject: Subject = {
     });
 
     router.handle(saveWater, async ({ viewer, params }) => {
-      const { id: waterId } = await waterById(params.id);
+      const { id: waterId } = await waterById(db, params.id);
       const others = await db.$count(
         savedWaters,
         and(eq(savedWaters.userId, viewer.id), ne(savedWaters.waterId, waterId)),
@@ -58,10 +67,6 @@ export const watersSubject: Subject = {
         .where(and(eq(savedWaters.userId, viewer.id), eq(savedWaters.waterId, params.id)));
     });
   },
-
-  async demo({ anglers, waterIds, call }) {
-    for (const id of waterIds.slice(0, 4)) {
-      for (const angler of [anglers.pro, anglers.angler]) await call(angler, saveWater, { params: { id } });
-    }
-  },
+  photoAccess: maySeePicture,
+  demo: addWaterSamples,
 };
