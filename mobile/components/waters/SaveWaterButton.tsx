@@ -1,13 +1,15 @@
 import { mdiBookmark, mdiBookmarkOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
+import { useRequireAccount } from '@/hooks/account';
 import { itemsOf } from '@/hooks/paging';
 import { useSavedWaters, useSetSaved } from '@/hooks/waters';
 import { useSavedWatersText } from '@/locales/savedWaters';
 
-/** Adds a water to My waters, or takes it out. For signed-in anglers. */
+/** Adds a water to My waters, or takes it out. A guest is asked to sign in. */
 export function SaveWaterButton({ water }: { water: { id: string; name: string } }): ReactElement {
   const t = useSavedWatersText();
+  const withAccount = useRequireAccount();
   const { mutate, isPending } = useSetSaved(water.id);
   const saved = itemsOf(useSavedWaters().data).some(({ id }) => id === water.id);
   return (
@@ -16,7 +18,7 @@ export function SaveWaterButton({ water }: { water: { id: string; name: string }
       color={saved ? 'primary' : 'muted'}
       label={t(saved ? 'remove' : 'save', { name: water.name })}
       disabled={isPending}
-      onPress={() => mutate(!saved)}
+      onPress={() => withAccount(() => mutate(!saved))}
     />
   );
 }
