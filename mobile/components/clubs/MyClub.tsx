@@ -1,0 +1,18 @@
+import { mdiChatOutline, mdiLogout } from '@mdi/js';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import { Panel } from '@/components/ui/Panel';
+import { useMembership } from '@/hooks/clubs';
+import { useClubText } from '@/locales/clubs';
+
+export function MyClub({ id, name }: { id: string; name: string }): ReactElement {
+  const t = useClubText();
+  const membership = useMembership(id);
+  return (
+    <Panel label={t('myClub')} rows>
+      <ListRow icon={mdiChatOutline} title={name} onPress={() => router.push(`/club/${id}`)} />
+      <ListRow icon={mdiLogout} title={t('leave')} danger onPress={() => membership.mutate('leave')} />
+    </Panel>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ChatMessageInput } from '@petri/contract/chat';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { afterFrame, emptyLog, type ChatLog } from '@/services/chatLog';
+import { queryClient } from '@/services/queryClient';
+import { onFrame, sendFrame } from '@/services/socket/socket';
+import { refreshProfile } from './account';
+
+export interface Chat extends ChatLog {
+  isLive: boolean;
+  /** Also sends a refused message again. */
+  send: (input: ChatMessageInput) => void;
+  discard: (id: string) => void;
+  loadOlder: () => void;
+}
+
+// The log lives in the query cache, which keeps it for offline reading and drops it with the account.
+const logKey = (groupId: string): string[] => ['chat', groupId];
+const logOf = (groupId: string): ChatLog => queryClient.getQueryData(logKey(groupId)) ?? emptyLog;
+
+function changeLog(groupId: string, change: (log: ChatLog) => ChatLog): void {
+  const log = logOf(groupId);
+  const changed = change(log);
+  if (changed !== log) queryClient.setQueryData(logKey(groupId), changed);
+}
+
+export function useClubChat(groupId: string): Chat {
+  const { data: log = emptyLog } = useQuery<ChatLog>({ queryKey: logKey(groupId), queryFn: skipToken });
+  const [isLive, setLive] = useState(false);
+  const askedBefore = useRef<string>(undefined);
+
+  useEffect(() => {
+    // The first join reads the newest page anew, so that what was hidden meanwhile goes.
+    let hasJoined = false;
+    function join(): void {
+      const { messages, outgoing } = logOf(groupId);
+      askedBefore.current = undefined;
+      sendFrame({ type: 'join', groupId, afterId: hasJoined ? messages?.at(-1)?.id : undefined });
+      for (const { input, refusal } of outgoing) if (!refusal) sendFrame({ type: 'message', message: input });
+    }
+    join();
+    return onFrame((frame) => {
+      changeLog(groupId, (before) => afterFrame(before, groupId, frame));
+      if (frame.type === 'ready') join();
+      if (frame.type === 'closed') setLive(false);
+      if (frame.type === 'history') askedBefore.current = undefined;
+      if (frame.type === 'error' && frame.code === 'not_a_member') void refreshProfile();
+      if (frame.type === 'join' && frame.groupId === groupId) {
+        hasJoined = true;
+        setLive(true);
+      }
+    });
+  }, [groupId]);
+
+  function discard(id: string): void {
+    changeLog(groupId, (now) => ({ ...now, outgoing: now.outgoing.filter(({ input }) => input.id !== id) }));
+  }
+  function send(input: ChatMessageInput): void {
+    discard(input.id);
+    changeLog(groupId, (now) => ({ ...now, outgoing: [...now.outgoing, { input }] }));
+    sendFrame({ type: 'message', message: input });
+  }
+  function loadOlder(): void {
+    const beforeId = log.messages?.[0]?.id;
+    if (!log.hasOlder || askedBefore.current === beforeId) return;
+    if (sendFrame({ type: 'history', groupId, beforeId })) askedBefore.current = beforeId;
+  }
+  return { ...log, isLive, send, discard, loadOlder };
+}

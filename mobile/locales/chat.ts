@@ -1,0 +1,36 @@
+import { defineTexts } from '@/services/i18n';
+
+export const useChatText = defineTexts('chat', {
+  en: {
+    message: 'Message',
+    placeholder: 'Message, @ to mention',
+    addPhoto: 'Add photo',
+    removePhoto: 'Remove photo',
+    photo: 'Photo in the chat',
+    enlarge: 'Enlarge photo',
+    photoGone: 'The photo was deleted.',
+    profile: 'Profile of {{name}}',
+    empty: 'No messages yet',
+    emptyHint: 'Be the first to write to your club.',
+    older: 'Load older messages',
+    connecting: 'Connecting …',
+    waiting: 'Not sent yet',
+    hidden: 'Hidden from the others. {{reason}}',
+  },
+  de: {
+    message: 'Nachricht',
+    placeholder: 'Nachricht, @ erwähnt',
+    addPhoto: 'Foto hinzufügen',
+    removePhoto: 'Foto entfernen',
+    photo: 'Foto im Chat',
+    enlarge: 'Foto vergrößern',
+    photoGone: 'Das Foto wurde gelöscht.',
+    profile: 'Profil von {{name}}',
+    empty: 'Noch keine Nachrichten',
+    emptyHint: 'Schreib deinem Verein die erste Nachricht.',
+    older: 'Ältere Nachrichten laden',
+    connecting: 'Verbinde …',
+    waiting: 'Noch nicht gesendet',
+    hidden: 'Für die anderen ausgeblendet. {{reason}}',
+  },
+});
