@@ -51,7 +51,7 @@ export async function changeMembership(action: 'join' | 'leave', id: string): Pr
   if (joins && clubId === id) return;
   const question = {
     title: t(joins ? 'changeQuestion' : 'leaveQuestion'),
-    message: t('changeHint', { name: clubName }),
+    message: t('changeHint', { name: clubName ?? '' }),
     confirmLabel: t(joins ? 'change' : 'leave'),
     destructive: !joins,
   };
