@@ -103,5 +103,4 @@ export const lockThread = defineRoute({
   access: 'moderator',
   params: idParams,
   body: z.object({ locked: z.boolean() }),
-  response: thread,
 });
