@@ -1,0 +1,19 @@
+import { registerPush, type PushMessage } from '@petri/contract/notifications';
+import { api } from '@/services/api';
+import { onFrame } from '@/services/socket';
+
+interface Push {
+  /** Asks for pushes to this device until its session ends. */
+  register(token: string): Promise<void>;
+  /** Gives the function that ends the subscription. */
+  onReceive(handler: (message: PushMessage) => void): () => void;
+}
+
+/** Delivers over Petri's own socket, so it does not wake a closed app. */
+export const push: Push = {
+  register: (token) => api(registerPush, { body: { token } }),
+  onReceive: (handler) =>
+    onFrame((frame) => {
+      if (frame.type === 'push') handler(frame.message);
+    }),
+};
