@@ -10,7 +10,13 @@ import { useNotificationText } from '@/locales/notifications';
 
 export default function NotificationsScreen(): ReactElement {
   const t = useNotificationText();
-  const settings = <IconButton icon={mdiCogOutline} label={t('settings')} onPress={() => router.push('/settings/notifications')} />;
+  const settings = (
+    <IconButton
+      icon={mdiCogOutline}
+      label={t('settings')}
+      onPress={() => router.push('/settings/notifications')}
+    />
+  );
   return (
     <Screen scroll={false} header={<StackHeader title={t('title')} right={settings} />}>
       <RequireAccount>

@@ -1,4 +1,12 @@
-import { getThread, listPosts, listThreads, lockThread, type ForumCategory, type ForumPost, type ForumThread } from '@petri/contract/forum';
+import {
+  getThread,
+  listPosts,
+  listThreads,
+  lockThread,
+  type ForumCategory,
+  type ForumPost,
+  type ForumThread,
+} from '@petri/contract/forum';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
@@ -9,7 +17,9 @@ export function refreshForum(): Promise<void> {
 }
 
 export function useThreads(category: ForumCategory): PagedQuery<ForumThread> {
-  return usePagedQuery(['forum', 'threads', category], (cursor, signal) => api(listThreads, { query: { category, cursor } }, { signal }));
+  return usePagedQuery(['forum', 'threads', category], (cursor, signal) =>
+    api(listThreads, { query: { category, cursor } }, { signal }),
+  );
 }
 
 export function useThread(id: string): UseQueryResult<ForumThread> {
@@ -20,7 +30,9 @@ export function useThread(id: string): UseQueryResult<ForumThread> {
 }
 
 export function usePosts(id: string): PagedQuery<ForumPost> {
-  return usePagedQuery(['forum', 'posts', id], (cursor, signal) => api(listPosts, { params: { id }, query: { cursor, limit: 50 } }, { signal }));
+  return usePagedQuery(['forum', 'posts', id], (cursor, signal) =>
+    api(listPosts, { params: { id }, query: { cursor, limit: 50 } }, { signal }),
+  );
 }
 
 export function useThreadLock(id: string): UseMutationResult<undefined, Error, boolean> {

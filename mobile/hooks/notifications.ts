@@ -1,4 +1,13 @@
-import { countUnread, getNotificationSettings, listNotifications, markRead, setNotificationType, type Notification, type NotificationSettings, type NotificationType } from '@petri/contract/notifications';
+import {
+  countUnread,
+  getNotificationSettings,
+  listNotifications,
+  markRead,
+  setNotificationType,
+  type Notification,
+  type NotificationSettings,
+  type NotificationType,
+} from '@petri/contract/notifications';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
@@ -21,7 +30,11 @@ export async function markAsRead(refId?: string): Promise<void> {
 }
 
 export function useNotifications(): PagedQuery<Notification> {
-  return usePagedQuery([...inboxKey, 'list'], (cursor, signal) => api(listNotifications, { query: { cursor } }, { signal }), { staleTime: 0 });
+  return usePagedQuery(
+    [...inboxKey, 'list'],
+    (cursor, signal) => api(listNotifications, { query: { cursor } }, { signal }),
+    { staleTime: 0 },
+  );
 }
 
 export function useUnreadCount(): number {
@@ -35,10 +48,15 @@ export function useUnreadCount(): number {
 }
 
 export function useNotificationSettings(): UseQueryResult<NotificationSettings> {
-  return useQuery({ queryKey: settingsKey, queryFn: ({ signal }) => api(getNotificationSettings, {}, { signal }) });
+  return useQuery({
+    queryKey: settingsKey,
+    queryFn: ({ signal }) => api(getNotificationSettings, {}, { signal }),
+  });
 }
 
-export function useTypeSwitch(type: NotificationType): UseMutationResult<NotificationSettings, Error, boolean> {
+export function useTypeSwitch(
+  type: NotificationType,
+): UseMutationResult<NotificationSettings, Error, boolean> {
   return useMutation({
     scope: { id: 'notificationSettings' },
     mutationFn: (enabled: boolean) => api(setNotificationType, { params: { type }, body: { enabled } }),

@@ -35,6 +35,7 @@ export const useForumText = defineTexts('forum', {
     lock: 'Lock thread',
     unlock: 'Unlock thread',
     hidden: 'Hidden',
+    hiddenBecause: 'Hidden from others. {{reason}}',
   },
   de: {
     title: 'Forum',
@@ -70,5 +71,6 @@ export const useForumText = defineTexts('forum', {
     lock: 'Thema schließen',
     unlock: 'Thema öffnen',
     hidden: 'Ausgeblendet',
+    hiddenBecause: 'Für andere ausgeblendet. {{reason}}',
   },
 });

@@ -29,7 +29,8 @@ export const useNotificationText = defineTexts('notifications', {
     unread: 'Neu',
     readAll: 'Alle als gelesen markieren',
     empty: 'Nichts Neues',
-    emptyHint: 'Folge Anglern, um von ihren Fängen zu hören. Auch Likes, Kommentare und Antworten stehen hier.',
+    emptyHint:
+      'Folge Anglern, um von ihren Fängen zu hören. Auch Likes, Kommentare und Antworten stehen hier.',
     findAnglers: 'Angler finden',
     catch: '{{name}} hat einen Fang geteilt',
     like: '{{name}} gefällt dein Fang',

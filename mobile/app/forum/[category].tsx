@@ -15,13 +15,28 @@ export default function ThreadsScreen(): ReactElement {
   const t = useForumText();
   const category = useLinkedCategory();
   const threads = useThreads(category);
-  const write = { label: t('newThread'), onPress: () => router.push({ pathname: '/forum/new', params: { category } }) };
+  const write = {
+    label: t('newThread'),
+    onPress: () => router.push({ pathname: '/forum/new', params: { category } }),
+  };
   return (
-    <Screen scroll={false} header={<StackHeader title={t(category)} right={<IconButton variant="solid" icon={mdiPlus} {...write} />} />}>
+    <Screen
+      scroll={false}
+      header={
+        <StackHeader title={t(category)} right={<IconButton variant="solid" icon={mdiPlus} {...write} />} />
+      }
+    >
       <PagedList
         query={threads}
         renderItem={({ item }) => <ThreadRow thread={item} />}
-        empty={<EmptyState icon={mdiForumOutline} title={t('noThreads')} message={t('noThreadsHint')} action={write} />}
+        empty={
+          <EmptyState
+            icon={mdiForumOutline}
+            title={t('noThreads')}
+            message={t('noThreadsHint')}
+            action={write}
+          />
+        }
       />
     </Screen>
   );

@@ -1,4 +1,13 @@
-import { mdiBee, mdiFish, mdiForumOutline, mdiHook, mdiMapMarkerOutline, mdiSailBoat, mdiSchoolOutline, mdiCorn } from '@mdi/js';
+import {
+  mdiBee,
+  mdiFish,
+  mdiForumOutline,
+  mdiHook,
+  mdiMapMarkerOutline,
+  mdiSailBoat,
+  mdiSchoolOutline,
+  mdiCorn,
+} from '@mdi/js';
 import { forumCategories, type ForumCategory } from '@petri/contract/forum';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -26,7 +35,13 @@ export function ForumSegment(): ReactElement {
     <ScrollView contentContainerStyle={styles.content}>
       <Panel rows>
         {forumCategories.map((category) => (
-          <ListRow key={category} icon={icons[category]} title={t(category)} subtitle={t(`${category}Hint`)} onPress={() => router.push(`/forum/${category}`)} />
+          <ListRow
+            key={category}
+            icon={icons[category]}
+            title={t(category)}
+            subtitle={t(`${category}Hint`)}
+            onPress={() => router.push(`/forum/${category}`)}
+          />
         ))}
       </Panel>
     </ScrollView>

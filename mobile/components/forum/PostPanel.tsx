@@ -2,7 +2,9 @@ import type { ForumPost } from '@petri/contract/forum';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { Avatar } from '@/components/ui/Avatar';
+import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -10,8 +12,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/format';
 import { useCommonText } from '@/locales/common';
+import { useForumText } from '@/locales/forum';
+import { useAccountId } from '@/store/session';
 
 export function PostPanel({ post }: { post: ForumPost }): ReactElement {
+  const t = useForumText();
+  const accountId = useAccountId();
   const common = useCommonText();
   const format = useFormat();
   const { author } = post;
@@ -38,7 +44,11 @@ export function PostPanel({ post }: { post: ForumPost }): ReactElement {
         ) : (
           <View style={styles.byline}>{byline}</View>
         )}
+        {author?.id !== accountId && <ReportButton targetType="post" targetId={post.id} />}
       </Row>
+      {post.status === 'hidden' && (
+        <Notice accent="amber" message={t('hiddenBecause', { reason: post.hiddenReason ?? '' })} />
+      )}
       <Text selectable>{post.text}</Text>
     </Panel>
   );

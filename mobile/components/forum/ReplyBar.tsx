@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { replyToThread, type ForumThread } from '@petri/contract/forum';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormField, showServerErrors } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
@@ -34,8 +33,17 @@ function ReplyForm({ threadId }: { threadId: string }): ReactElement {
   return (
     <>
       <Notice accent="red" message={form.formState.errors.root?.message} />
-      <FormField control={form.control} name="text" label={t('reply')} placeholder={t('reply')} hideLabel multiline style={styles.field} />
-      {typed !== '' && <Button label={common('send')} loading={form.formState.isSubmitting} onPress={submit} />}
+      <FormField
+        control={form.control}
+        name="text"
+        label={t('reply')}
+        placeholder={t('reply')}
+        hideLabel
+        multiline
+      />
+      {typed !== '' && (
+        <Button label={common('send')} loading={form.formState.isSubmitting} onPress={submit} />
+      )}
     </>
   );
 }
@@ -44,7 +52,9 @@ export function ReplyBar({ thread }: { thread: ForumThread }): ReactElement {
   const t = useForumText();
   const signedIn = useAccountId() !== null;
   if (thread.status !== 'open') return <Notice accent="amber" message={t('noMoreReplies')} />;
-  return signedIn ? <ReplyForm threadId={thread.id} /> : <Button label={t('signInToReply')} onPress={() => openSignIn()} />;
+  return signedIn ? (
+    <ReplyForm threadId={thread.id} />
+  ) : (
+    <Button label={t('signInToReply')} onPress={() => openSignIn()} />
+  );
 }
-
-const styles = StyleSheet.create({ field: { minHeight: 64, maxHeight: 140 } });

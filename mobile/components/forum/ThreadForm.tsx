@@ -15,7 +15,10 @@ import { api } from '@/services/api';
 
 export function ThreadForm({ category }: { category: ForumCategory }): ReactElement {
   const t = useForumText();
-  const form = useForm({ resolver: zodResolver(openThread.body), defaultValues: { category, title: '', text: '' } });
+  const form = useForm({
+    resolver: zodResolver(openThread.body),
+    defaultValues: { category, title: '', text: '' },
+  });
   const unsent = useUnsentPost(category, form);
   const submit = form.handleSubmit(async (thread) => {
     try {
@@ -32,7 +35,14 @@ export function ThreadForm({ category }: { category: ForumCategory }): ReactElem
       <Text variant="label" color="primary">
         {t(category)}
       </Text>
-      <FormField control={form.control} name="title" label={t('threadTitle')} enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus('text')} />
+      <FormField
+        control={form.control}
+        name="title"
+        label={t('threadTitle')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('text')}
+      />
       <FormField control={form.control} name="text" label={t('text')} multiline style={styles.text} />
       <Notice accent="red" message={form.formState.errors.root?.message} />
       <Button label={t('publish')} loading={form.formState.isSubmitting} onPress={submit} />

@@ -19,7 +19,12 @@ export function ThreadRow({ thread }: { thread: ForumThread }): ReactElement {
   ];
   return (
     <Panel rows>
-      <ListRow left={<Avatar angler={thread.author} size={36} />} title={thread.title} subtitle={facts.join(' · ')} onPress={() => router.push(`/forum/thread/${thread.id}`)} />
+      <ListRow
+        left={<Avatar angler={thread.author} size={36} />}
+        title={thread.title}
+        subtitle={facts.join(' · ')}
+        onPress={() => router.push(`/forum/thread/${thread.id}`)}
+      />
     </Panel>
   );
 }

@@ -9,6 +9,12 @@ export function NotificationBell(): ReactElement {
   const t = useNotificationText();
   const count = useUnreadCount();
   return (
-    <IconButton variant="panel" icon={mdiBellOutline} label={count > 0 ? t('titleUnread', { count }) : t('title')} badge={count} onPress={() => router.push('/notifications')} />
+    <IconButton
+      variant="panel"
+      icon={mdiBellOutline}
+      label={count > 0 ? t('titleUnread', { count }) : t('title')}
+      badge={count}
+      onPress={() => router.push('/notifications')}
+    />
   );
 }

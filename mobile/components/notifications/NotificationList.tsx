@@ -41,9 +41,26 @@ export function NotificationList(): ReactElement {
   return (
     <PagedList
       query={notifications}
-      header={unread > 0 && <Button variant="ghost" compact label={t('readAll')} loading={readAll.isPending} onPress={() => readAll.mutate()} />}
+      header={
+        unread > 0 && (
+          <Button
+            variant="ghost"
+            compact
+            label={t('readAll')}
+            loading={readAll.isPending}
+            onPress={() => readAll.mutate()}
+          />
+        )
+      }
       renderItem={({ item }) => <NotificationRow item={item} />}
-      empty={<EmptyState icon={mdiBellOutline} title={t('empty')} message={t('emptyHint')} action={{ label: t('findAnglers'), onPress: () => router.push('/anglers') }} />}
+      empty={
+        <EmptyState
+          icon={mdiBellOutline}
+          title={t('empty')}
+          message={t('emptyHint')}
+          action={{ label: t('findAnglers'), onPress: () => router.push('/anglers') }}
+        />
+      }
     />
   );
 }

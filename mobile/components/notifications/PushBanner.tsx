@@ -33,7 +33,13 @@ export function PushBanner(): ReactElement | null {
     <View style={[styles.place, { top: top + space.sm }]}>
       <Row role="status" gap="xs" style={styles.banner}>
         <View style={styles.message}>
-          <ListRow icon={mdiBellOutline} title={shown.title} subtitle={shown.body} right={<></>} onPress={open} />
+          <ListRow
+            icon={mdiBellOutline}
+            title={shown.title}
+            subtitle={shown.body}
+            right={<></>}
+            onPress={open}
+          />
         </View>
         <IconButton icon={mdiClose} label={common('close')} color="muted" onPress={() => setShown(null)} />
       </Row>
@@ -42,7 +48,20 @@ export function PushBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', zIndex: 1, left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'box-none' },
-  banner: { ...panelSurface, width: '100%', maxWidth: sizes.column, borderColor: colors.primary, backgroundColor: colors.raised },
+  place: {
+    position: 'absolute',
+    zIndex: 1,
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: {
+    ...panelSurface,
+    width: '100%',
+    maxWidth: sizes.column,
+    borderColor: colors.primary,
+    backgroundColor: colors.raised,
+  },
   message: { flex: 1 },
 });

@@ -22,7 +22,8 @@ const screens: Record<NotificationType, string> = {
 export function announcementOf({ type, refId, actor, topic }: PushMessage): Announcement {
   return {
     title: useNotificationText.now(type, { name: actor.displayName }),
-    body: screens[type] === '/catch' ? termLabel('species', topic, usePreferences.getState().language) : topic,
+    body:
+      screens[type] === '/catch' ? termLabel('species', topic, usePreferences.getState().language) : topic,
     path: `${screens[type]}/${refId}`,
     refId,
   };

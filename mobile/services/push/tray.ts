@@ -7,7 +7,12 @@ const channelId = 'community';
 
 export async function prepareTray(): Promise<void> {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
   });
   // Android asks for the permission only once a channel exists.
   await Notifications.setNotificationChannelAsync(channelId, {
@@ -29,7 +34,10 @@ export async function showInTray({ title, body, path, refId }: Announcement): Pr
 }
 
 /** Follows the link of a tapped notification, also of the one that started the app. */
-export function followTrayTaps(onTap: (refId: string) => void, onError: (error: unknown) => void): () => void {
+export function followTrayTaps(
+  onTap: (refId: string) => void,
+  onError: (error: unknown) => void,
+): () => void {
   function follow(response: Notifications.NotificationResponse | null): void {
     const { url, refId } = response?.notification.request.content.data ?? {};
     if (typeof url !== 'string' || typeof refId !== 'string') return;

@@ -21,7 +21,10 @@ test('guests read but do not write, and a reply lifts its thread', async () => {
 
   const first = await app.ok('GET', '/forum/threads?category=fly&limit=1');
   const second = await app.ok('GET', `/forum/threads?category=fly&cursor=${first.nextCursor}`);
-  expect([...first.items, ...second.items]).toMatchObject([{ id: older.id, replyCount: 1 }, { id: newer.id, replyCount: 0 }]);
+  expect([...first.items, ...second.items]).toMatchObject([
+    { id: older.id, replyCount: 1 },
+    { id: newer.id, replyCount: 0 },
+  ]);
   expect(await texts(null, older)).toEqual([question.text, 'Mono.']);
   expect((await reply(null, older, { text: 'Hello' })).status).toBe(401);
 });
@@ -29,7 +32,10 @@ test('guests read but do not write, and a reply lifts its thread', async () => {
 test('states the limits of title and text', async () => {
   const body = { ...question, title: 'Hm', text: 'x'.repeat(5001) };
   const answer = await app.request('POST', '/forum/threads', { as: await app.createUser(), body });
-  expect(answer.body.error.fields).toEqual({ title: 'Enter 5–120 characters.', text: 'Enter 1–5000 characters.' });
+  expect(answer.body.error.fields).toEqual({
+    title: 'Enter 5–120 characters.',
+    text: 'Enter 1–5000 characters.',
+  });
 });
 
 test('stores a resent thread or reply once, and refuses the id of another', async () => {
@@ -46,7 +52,8 @@ test('stores a resent thread or reply once, and refuses the id of another', asyn
 test('only a moderator locks a thread, which then takes no replies', async () => {
   const [anna, moderator] = [await app.createUser(), await app.createUser({ role: 'moderator' })];
   const thread = await open(anna);
-  const lock = (as, locked) => app.request('PUT', `/forum/threads/${thread.id}/lock`, { as, body: { locked } });
+  const lock = (as, locked) =>
+    app.request('PUT', `/forum/threads/${thread.id}/lock`, { as, body: { locked } });
   expect((await lock(anna, true)).status).toBe(403);
   await lock(moderator, true);
   expect((await reply(anna, thread, { text: 'Still here?' })).body.error.code).toBe('thread_locked');
@@ -57,9 +64,15 @@ test('only a moderator locks a thread, which then takes no replies', async () =>
 test('a hidden opening post hides the thread from all but its author', async () => {
   const anna = await app.createUser();
   const { id } = await open(anna);
-  await app.db.update(forumPosts).set({ status: 'hidden', hiddenReason: 'spam' }).where(eq(forumPosts.id, id));
+  await app.db
+    .update(forumPosts)
+    .set({ status: 'hidden', hiddenReason: 'spam' })
+    .where(eq(forumPosts.id, id));
   expect((await app.request('GET', `/forum/threads/${id}/posts`)).status).toBe(404);
-  expect(await app.ok('GET', `/forum/threads/${id}`, { as: anna })).toMatchObject({ status: 'hidden', hiddenReason: 'spam' });
+  expect(await app.ok('GET', `/forum/threads/${id}`, { as: anna })).toMatchObject({
+    status: 'hidden',
+    hiddenReason: 'spam',
+  });
 });
 
 test('leaves out blocked anglers and keeps the text of deleted ones', async () => {

@@ -10,7 +10,12 @@ import { orNotFound } from '../platform/errors';
 import { forumPosts, forumThreads } from './tables';
 import { isOpeningPost, postVisibleTo, threadStatus, threadVisibleTo } from './visibility';
 
-async function readThreads(db: Database, viewerId: string, where: SQL | undefined, limit: number): Promise<ForumThread[]> {
+async function readThreads(
+  db: Database,
+  viewerId: string,
+  where: SQL | undefined,
+  limit: number,
+): Promise<ForumThread[]> {
   const rows = await db
     .select({
       ...getTableColumns(forumThreads),
@@ -34,7 +39,12 @@ async function readThreads(db: Database, viewerId: string, where: SQL | undefine
   }));
 }
 
-async function readPosts(db: Database, viewerId: string, where: SQL | undefined, limit: number): Promise<ForumPost[]> {
+async function readPosts(
+  db: Database,
+  viewerId: string,
+  where: SQL | undefined,
+  limit: number,
+): Promise<ForumPost[]> {
   const rows = await db
     .select({ ...getTableColumns(forumPosts), author: authorColumns })
     .from(forumPosts)
@@ -49,7 +59,11 @@ export async function loadThread(db: Database, viewerId: string, id: string): Pr
   return orNotFound((await readThreads(db, viewerId, eq(forumThreads.id, id), 1))[0]);
 }
 
-export async function findOwnPost(db: Database, authorId: string, id: string): Promise<ForumPost | undefined> {
+export async function findOwnPost(
+  db: Database,
+  authorId: string,
+  id: string,
+): Promise<ForumPost | undefined> {
   return (await readPosts(db, authorId, and(eq(forumPosts.id, id), eq(forumPosts.authorId, authorId)), 1))[0];
 }
 

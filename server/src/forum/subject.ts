@@ -1,5 +1,12 @@
 import { hourMs } from '@petri/contract/berlinTime';
-import { getThread, listPosts, listThreads, lockThread, openThread, replyToThread } from '@petri/contract/forum';
+import {
+  getThread,
+  listPosts,
+  listThreads,
+  lockThread,
+  openThread,
+  replyToThread,
+} from '@petri/contract/forum';
 import { idOrGuest } from '../accounts/sessions';
 import { spend, type RateLimit } from '../platform/rateLimit';
 import type { Subject } from '../platform/subject';
@@ -14,7 +21,9 @@ export const forumSubject: Subject = {
     const { db } = context;
     router.handle(listThreads, ({ query, viewer }) => threadsOfCategory(db, idOrGuest(viewer), query));
     router.handle(getThread, ({ params, viewer }) => loadThread(db, idOrGuest(viewer), params.id));
-    router.handle(listPosts, ({ params, query, viewer }) => postsOfThread(db, idOrGuest(viewer), params.id, query));
+    router.handle(listPosts, ({ params, query, viewer }) =>
+      postsOfThread(db, idOrGuest(viewer), params.id, query),
+    );
     router.handle(openThread, async ({ body, viewer }) => {
       await spend(context, postLimit, viewer.id);
       return storeThread(context, viewer.id, body);

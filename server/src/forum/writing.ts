@@ -24,7 +24,10 @@ export function storeThread(
 ): Promise<ForumThread> {
   return db.transaction(async (tx) => {
     const createdAt = now();
-    await tx.insert(forumThreads).values({ id, category, title, authorId, createdAt, lastPostAt: createdAt }).onConflictDoNothing();
+    await tx
+      .insert(forumThreads)
+      .values({ id, category, title, authorId, createdAt, lastPostAt: createdAt })
+      .onConflictDoNothing();
     await tx.insert(forumPosts).values({ id, threadId: id, text, authorId, createdAt }).onConflictDoNothing();
     if ((await findOwnPost(tx, authorId, id))?.threadId !== id) throw idTaken();
     return loadThread(tx, authorId, id);
@@ -39,20 +42,37 @@ export function storeReply(
 ): Promise<ForumPost> {
   return db.transaction(async (tx) => {
     // Replies and locking take turns, so no reply slips in after the lock.
-    await tx.select({ id: forumThreads.id }).from(forumThreads).where(eq(forumThreads.id, threadId)).for('update');
+    await tx
+      .select({ id: forumThreads.id })
+      .from(forumThreads)
+      .where(eq(forumThreads.id, threadId))
+      .for('update');
     const thread = await loadThread(tx, authorId, threadId);
     const resent = await findOwnPost(tx, authorId, id);
     if (resent?.threadId === threadId) return resent;
     if (thread.status !== 'open') throw threadLocked();
 
     const createdAt = now();
-    const stored = await tx.insert(forumPosts).values({ id, threadId, text, authorId, createdAt }).onConflictDoNothing().returning({ id: forumPosts.id });
+    const stored = await tx
+      .insert(forumPosts)
+      .values({ id, threadId, text, authorId, createdAt })
+      .onConflictDoNothing()
+      .returning({ id: forumPosts.id });
     if (stored.length === 0) throw idTaken();
     await tx.update(forumThreads).set({ lastPostAt: createdAt }).where(eq(forumThreads.id, threadId));
 
-    const posters = await tx.selectDistinct({ id: forumPosts.authorId }).from(forumPosts).where(eq(forumPosts.threadId, threadId));
+    const posters = await tx
+      .selectDistinct({ id: forumPosts.authorId })
+      .from(forumPosts)
+      .where(eq(forumPosts.threadId, threadId));
     const recipientIds = posters.flatMap((poster) => poster.id ?? []);
-    await queueNotification(tx, { type: 'reply', actorId: authorId, refId: threadId, sourceId: id, recipientIds });
+    await queueNotification(tx, {
+      type: 'reply',
+      actorId: authorId,
+      refId: threadId,
+      sourceId: id,
+      recipientIds,
+    });
     return orNotFound(await findOwnPost(tx, authorId, id));
   });
 }

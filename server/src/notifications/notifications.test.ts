@@ -14,15 +14,22 @@ async function inbox(as) {
   return (await app.ok('GET', '/notifications', { as })).items;
 }
 const unread = async (as) => (await app.ok('GET', '/notifications/unread', { as })).count;
-const setVisibility = (as, { id, photoKeys }, visibility) => app.publishCatch(as, { id, photoKeys, visibility });
+const setVisibility = (as, { id, photoKeys }, visibility) =>
+  app.publishCatch(as, { id, photoKeys, visibility });
 
 async function ownerAndFollower() {
   const [owner, follower] = [await app.createUser(), await app.createUser()];
-  await app.db.insert(follows).values({ followerId: follower.id, followeeId: owner.id, createdAt: app.clock.now() });
+  await app.db
+    .insert(follows)
+    .values({ followerId: follower.id, followeeId: owner.id, createdAt: app.clock.now() });
   return { owner, follower };
 }
 
-test.each([['public', 1], ['followers', 1], ['private', 0]])('a %s catch gives a follower %i notification, and nobody else any', async (visibility, count) => {
+test.each([
+  ['public', 1],
+  ['followers', 1],
+  ['private', 0],
+])('a %s catch gives a follower %i notification, and nobody else any', async (visibility, count) => {
   const { owner, follower } = await ownerAndFollower();
   const stranger = await app.createUser();
   await app.publishCatch(owner, { visibility });
@@ -39,14 +46,18 @@ test('a catch notifies once, and only shows while it may be seen', async () => {
   await setVisibility(owner, pike, 'public');
   await queueNotification(app.db, { type: 'catch', catchId: pike.id });
   const once = await inbox(follower);
-  expect(once).toMatchObject([{ type: 'catch', refId: pike.id, topic: 'pike', actor: { id: owner.id }, read: false }]);
+  expect(once).toMatchObject([
+    { type: 'catch', refId: pike.id, topic: 'pike', actor: { id: owner.id }, read: false },
+  ]);
 
   await setVisibility(owner, pike, 'private');
   expect([await inbox(follower), await unread(follower)]).toEqual([[], 0]);
   await setVisibility(owner, pike, 'followers');
   expect(await inbox(follower)).toEqual(once);
 
-  await app.db.insert(blocks).values({ blockerId: owner.id, blockedId: follower.id, createdAt: app.clock.now() });
+  await app.db
+    .insert(blocks)
+    .values({ blockerId: owner.id, blockedId: follower.id, createdAt: app.clock.now() });
   expect(await inbox(follower)).toEqual([]);
 });
 
@@ -57,8 +68,12 @@ test('like, unlike, like notifies once, and a comment notifies the owner', async
     await app.ok(method, `/catches/${id}/like`, { as: follower });
     await app.runJobs();
   }
-  for (const as of [follower, owner]) await app.ok('POST', `/catches/${id}/comments`, { as, body: { text: 'Petri!' } });
-  expect(await inbox(owner)).toMatchObject([{ type: 'comment', refId: id }, { type: 'like', refId: id }]);
+  for (const as of [follower, owner])
+    await app.ok('POST', `/catches/${id}/comments`, { as, body: { text: 'Petri!' } });
+  expect(await inbox(owner)).toMatchObject([
+    { type: 'comment', refId: id },
+    { type: 'like', refId: id },
+  ]);
 });
 
 test("a reply notifies the thread's author and earlier posters until it is hidden", async () => {

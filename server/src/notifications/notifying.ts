@@ -33,14 +33,26 @@ async function newsOf(db: Database, cause: Cause): Promise<News | undefined> {
       .innerJoin(catches, eq(catches.id, comments.catchId))
       .where(eq(comments.id, cause.commentId));
     if (!found?.actorId) return undefined;
-    return { type, actorId: found.actorId, refId: found.refId, sourceId: cause.commentId, recipientIds: [found.ownerId] };
+    return {
+      type,
+      actorId: found.actorId,
+      refId: found.refId,
+      sourceId: cause.commentId,
+      recipientIds: [found.ownerId],
+    };
   }
 
-  const [found] = await db.select({ ownerId: catches.ownerId }).from(catches).where(eq(catches.id, cause.catchId));
+  const [found] = await db
+    .select({ ownerId: catches.ownerId })
+    .from(catches)
+    .where(eq(catches.id, cause.catchId));
   if (!found) return undefined;
   const about = { type, refId: cause.catchId, sourceId: cause.catchId };
   if (cause.type === 'like') return { ...about, actorId: cause.actorId, recipientIds: [found.ownerId] };
-  const followers = await db.select({ id: follows.followerId }).from(follows).where(eq(follows.followeeId, found.ownerId));
+  const followers = await db
+    .select({ id: follows.followerId })
+    .from(follows)
+    .where(eq(follows.followeeId, found.ownerId));
   return { ...about, actorId: found.ownerId, recipientIds: followers.map(({ id }) => id) };
 }
 
@@ -49,7 +61,10 @@ async function willingRecipients(tx: Database, { type, actorId, recipientIds }: 
   const found = await tx
     .select({ id: users.id, muted: mutedNotifications.type })
     .from(users)
-    .leftJoin(mutedNotifications, and(eq(mutedNotifications.userId, users.id), eq(mutedNotifications.type, type)))
+    .leftJoin(
+      mutedNotifications,
+      and(eq(mutedNotifications.userId, users.id), eq(mutedNotifications.type, type)),
+    )
     .where(inArray(users.id, [actorId, ...recipientIds]));
   if (!found.some(({ id }) => id === actorId)) return [];
   return found.filter(({ id, muted }) => id !== actorId && !muted).map(({ id }) => id);
@@ -63,11 +78,19 @@ async function tell(tx: Database, news: News, createdAt: Date): Promise<void> {
     .values(userIds.map((userId) => ({ ...news, userId, createdAt })))
     .onConflictDoNothing()
     .returning({ id: notifications.id });
-  const isAdded = inArray(notifications.id, added.map(({ id }) => id));
+  const isAdded = inArray(
+    notifications.id,
+    added.map(({ id }) => id),
+  );
   // No row stays for what may not be seen, so that it can still notify once it may.
   await tx.delete(notifications).where(and(isAdded, not(stands)));
   const told = await readNotifications(tx, isAdded, batchSize);
-  if (told[0]) await push(tx, told.map(({ userId }) => userId), pushMessage.parse(told[0]));
+  if (told[0])
+    await push(
+      tx,
+      told.map(({ userId }) => userId),
+      pushMessage.parse(told[0]),
+    );
 }
 
 /** Safe to repeat: a row is unique for its cause, and only a new row is pushed. */

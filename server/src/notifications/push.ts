@@ -6,7 +6,11 @@ import type { Database } from '../platform/database/database';
 import { sendToUsers } from '../socket/sending';
 import { pushRegistrations } from './tables';
 
-export async function recordRegistration({ db, now }: AppContext, sessionId: string, token: string): Promise<void> {
+export async function recordRegistration(
+  { db, now }: AppContext,
+  sessionId: string,
+  token: string,
+): Promise<void> {
   await db
     .insert(pushRegistrations)
     .values({ sessionId, token, createdAt: now() })
@@ -21,5 +25,9 @@ export async function push(tx: Database, userIds: string[], message: PushMessage
     .innerJoin(pushRegistrations, eq(pushRegistrations.sessionId, sessions.id))
     .where(inArray(sessions.userId, userIds));
   if (registered.length === 0) return;
-  await sendToUsers(tx, registered.map(({ userId }) => userId), { type: 'push', message });
+  await sendToUsers(
+    tx,
+    registered.map(({ userId }) => userId),
+    { type: 'push', message },
+  );
 }

@@ -41,7 +41,11 @@ const topic = sql<string>`(case ${notifications.type}
 /** The one rule for pushing, listing and counting. */
 export const stands = sql`(${isNotNull(topic)} and ${notBlocked(userId, actorId)})`;
 
-export async function readNotifications(db: Database, where: SQL | undefined, limit: number): Promise<Notification[]> {
+export async function readNotifications(
+  db: Database,
+  where: SQL | undefined,
+  limit: number,
+): Promise<Notification[]> {
   const rows = await db
     .select({ ...getTableColumns(notifications), actor: authorColumns, topic })
     .from(notifications)
@@ -52,8 +56,15 @@ export async function readNotifications(db: Database, where: SQL | undefined, li
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
-export async function notificationsOf(db: Database, viewerId: string, { cursor, limit }: PageQuery): Promise<Page<Notification>> {
-  const where = and(eq(userId, viewerId), beyond(notifications.createdAt, notifications.id, 'newest', placeOf(cursor)));
+export async function notificationsOf(
+  db: Database,
+  viewerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Notification>> {
+  const where = and(
+    eq(userId, viewerId),
+    beyond(notifications.createdAt, notifications.id, 'newest', placeOf(cursor)),
+  );
   return toPage(await readNotifications(db, where, limit + 1), limit, (item) => item.createdAt);
 }
 
@@ -62,6 +73,10 @@ export function unreadOf(viewerId: string): SQL {
 }
 
 export async function unreadCount(db: Database, viewerId: string): Promise<number> {
-  const unread = await db.select({ id: notifications.id }).from(notifications).where(and(unreadOf(viewerId), stands)).limit(unreadCap);
+  const unread = await db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(and(unreadOf(viewerId), stands))
+    .limit(unreadCap);
   return unread.length;
 }

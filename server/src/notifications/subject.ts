@@ -1,4 +1,11 @@
-import { countUnread, getNotificationSettings, listNotifications, markRead, registerPush, setNotificationType } from '@petri/contract/notifications';
+import {
+  countUnread,
+  getNotificationSettings,
+  listNotifications,
+  markRead,
+  registerPush,
+  setNotificationType,
+} from '@petri/contract/notifications';
 import { and, eq } from 'drizzle-orm';
 import { onJob } from '../platform/jobs';
 import type { Subject } from '../platform/subject';
@@ -16,14 +23,19 @@ export const notificationsSubject: Subject = {
     router.handle(countUnread, async ({ viewer }) => ({ count: await unreadCount(db, viewer.id) }));
     router.handle(markRead, async ({ body, viewer }) => {
       const about = body.refId ? eq(notifications.refId, body.refId) : undefined;
-      await db.update(notifications).set({ read: true }).where(and(unreadOf(viewer.id), about));
+      await db
+        .update(notifications)
+        .set({ read: true })
+        .where(and(unreadOf(viewer.id), about));
     });
     router.handle(getNotificationSettings, ({ viewer }) => loadSettings(db, viewer.id));
     router.handle(setNotificationType, async ({ params, body, viewer }) => {
       await switchType(db, viewer.id, params.type, body.enabled);
       return loadSettings(db, viewer.id);
     });
-    router.handle(registerPush, ({ body, viewer }) => recordRegistration(context, viewer.sessionId, body.token));
+    router.handle(registerPush, ({ body, viewer }) =>
+      recordRegistration(context, viewer.sessionId, body.token),
+    );
   },
   jobs: [onJob(notifyJob, notify)],
 };

@@ -21,7 +21,9 @@ export const notifications = pgTable(
   (table) => [
     unique('notifications_once').on(table.actorId, table.sourceId, table.type, table.userId),
     index().on(table.userId, table.createdAt, table.id),
-    index('notifications_unread').on(table.userId, table.refId).where(sql`not ${table.read}`),
+    index('notifications_unread')
+      .on(table.userId, table.refId)
+      .where(sql`not ${table.read}`),
   ],
 );
 

@@ -20,7 +20,12 @@ function LockButton({ thread }: { thread: ForumThread }): ReactElement | null {
   const locked = thread.status === 'locked';
   if (useProfile()?.role !== 'moderator') return null;
   return (
-    <IconButton icon={locked ? mdiLockOpenVariantOutline : mdiLockOutline} label={t(locked ? 'unlock' : 'lock')} disabled={lock.isPending} onPress={() => lock.mutate(!locked)} />
+    <IconButton
+      icon={locked ? mdiLockOpenVariantOutline : mdiLockOutline}
+      label={t(locked ? 'unlock' : 'lock')}
+      disabled={lock.isPending}
+      onPress={() => lock.mutate(!locked)}
+    />
   );
 }
 
@@ -33,12 +38,23 @@ export default function ThreadScreen(): ReactElement {
   return (
     <Screen
       scroll={false}
-      header={<StackHeader title={t(thread?.category ?? 'title')} right={thread && <LockButton thread={thread} />} />}
+      header={
+        <StackHeader
+          title={t(thread?.category ?? 'title')}
+          right={thread && <LockButton thread={thread} />}
+        />
+      }
       footer={thread && <ReplyBar thread={thread} />}
     >
       <PagedList
         query={posts}
-        header={thread && <Text role="heading" variant="heading">{thread.title}</Text>}
+        header={
+          thread && (
+            <Text role="heading" variant="heading">
+              {thread.title}
+            </Text>
+          )
+        }
         renderItem={({ item }) => <PostPanel post={item} />}
         empty={<></>}
       />
