@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, pageOf, pageQuery, ref, text, time } from './fields';
+import { id, idParams, pageOf, pageQuery, ref, text, time } from './fields';
 import { author } from './profile';
 import { defineRoute } from './route';
 
@@ -7,18 +7,18 @@ export const notificationTypes = ['catch', 'like', 'comment', 'reply', 'mention'
 export type NotificationType = (typeof notificationTypes)[number];
 const type = z.enum(notificationTypes);
 
-/** What a push carries. */
-export const pushMessage = z.object({
+const notification = z.object({
+  id: ref,
+  userId: ref,
   type,
   /** The catch; for a reply the thread, for a mention the club. */
   refId: ref,
   actor: author,
   /** The catch's species, the thread's title or the club's name. */
   topic: z.string(),
+  read: z.boolean(),
+  createdAt: time,
 });
-export type PushMessage = z.infer<typeof pushMessage>;
-
-const notification = pushMessage.extend({ id: ref, userId: ref, read: z.boolean(), createdAt: time });
 export type Notification = z.infer<typeof notification>;
 
 const settings = z.record(type, z.boolean());
@@ -31,6 +31,15 @@ export const listNotifications = defineRoute({
   access: 'user',
   query: pageQuery,
   response: pageOf(notification),
+});
+
+export const getNotification = defineRoute({
+  method: 'GET',
+  path: '/notifications/:id',
+  summary: 'One of my notifications, as a push names it',
+  access: 'user',
+  params: idParams,
+  response: notification,
 });
 
 export const countUnread = defineRoute({

@@ -1,4 +1,4 @@
-import type { PushMessage } from '@petri/contract/notifications';
+import type { Notification } from '@petri/contract/notifications';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
@@ -8,6 +8,7 @@ import { push } from '@/services/push/push';
 import { clearTray, followTrayTaps, prepareTray, showInTray } from '@/services/push/tray';
 import { queryClient } from '@/services/queryClient';
 import { randomId } from '@/services/randomId';
+import { onFrame } from '@/services/socket/socket';
 import { markAsRead, refreshNotifications } from './notifications';
 
 /** The screen that opens must show the news, however fresh its cache is. */
@@ -36,13 +37,16 @@ export function usePush(showBanner: (announcement: Announcement) => void): void 
   });
 
   useEffect(() => {
-    async function announce(message: PushMessage): Promise<void> {
+    async function announce(message: Notification): Promise<void> {
       void refreshNotifications();
       const announcement = announcementOf(message);
       if (!(await showInTray(announcement))) showBanner(announcement);
     }
     return push.onReceive((message) => void announce(message).catch(reportError));
   }, [showBanner]);
+
+  // What came while the socket was down was not pushed.
+  useEffect(() => onFrame(({ type }) => void (type === 'ready' && refreshNotifications())), []);
 
   useEffect(() => {
     prepareTray().catch(reportError);

@@ -35,7 +35,8 @@ export const useForumText = defineTexts('forum', {
     lock: 'Lock thread',
     unlock: 'Unlock thread',
     hidden: 'Hidden',
-    hiddenBecause: 'Hidden from others. {{reason}}',
+    hiddenBecause: 'A moderator has hidden this post from others: {{reason}}',
+    hiddenForReview: 'After several reports, this post is hidden until a moderator has looked at it.',
   },
   de: {
     title: 'Forum',
@@ -70,7 +71,9 @@ export const useForumText = defineTexts('forum', {
     noMoreReplies: 'In diesem Thema sind keine Antworten mehr möglich.',
     lock: 'Thema schließen',
     unlock: 'Thema öffnen',
-    hidden: 'Ausgeblendet',
-    hiddenBecause: 'Für andere ausgeblendet. {{reason}}',
+    hidden: 'Verborgen',
+    hiddenBecause: 'Die Moderation hat diesen Beitrag für andere verborgen: {{reason}}',
+    hiddenForReview:
+      'Nach mehreren Meldungen ist dieser Beitrag verborgen, bis die Moderation ihn geprüft hat.',
   },
 });

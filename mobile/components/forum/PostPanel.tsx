@@ -47,7 +47,12 @@ export function PostPanel({ post }: { post: ForumPost }): ReactElement {
         {author?.id !== accountId && <ReportButton targetType="post" targetId={post.id} />}
       </Row>
       {post.status === 'hidden' && (
-        <Notice accent="amber" message={t('hiddenBecause', { reason: post.hiddenReason ?? '' })} />
+        <Notice
+          accent="amber"
+          message={
+            post.hiddenReason ? t('hiddenBecause', { reason: post.hiddenReason }) : t('hiddenForReview')
+          }
+        />
       )}
       <Text selectable>{post.text}</Text>
     </Panel>

@@ -1,4 +1,4 @@
-import type { NotificationType, PushMessage } from '@petri/contract/notifications';
+import type { Notification, NotificationType } from '@petri/contract/notifications';
 import { termLabel } from '@petri/contract/vocabulary';
 import { useNotificationText } from '@/locales/notifications';
 import { usePreferences } from '@/store/preferences';
@@ -19,7 +19,7 @@ const screens: Record<NotificationType, string> = {
   mention: '/club',
 };
 
-export function announcementOf({ type, refId, actor, topic }: PushMessage): Announcement {
+export function announcementOf({ type, refId, actor, topic }: Notification): Announcement {
   return {
     title: useNotificationText.now(type, { name: actor.displayName }),
     body:

@@ -106,6 +106,14 @@ test('honours a toggle, and marks one thing or all as read', async () => {
   expect(await unread(as)).toBe(0);
 });
 
+test('a notification is for its recipient only', async () => {
+  const { owner, follower } = await ownerAndFollower();
+  await app.publishCatch(owner);
+  const [item] = await inbox(follower);
+  expect(await app.ok('GET', `/notifications/${item.id}`, { as: follower })).toEqual(item);
+  expect((await app.request('GET', `/notifications/${item.id}`, { as: owner })).status).toBe(404);
+});
+
 test('a push registration ends with its session', async () => {
   const as = await app.createUser();
   await app.ok('PUT', '/push/registration', { as, body: { token: 'phone' } });

@@ -1,4 +1,3 @@
-import { pushMessage } from '@petri/contract/notifications';
 import { and, eq, inArray, not } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { follows } from '../anglers/tables';
@@ -8,10 +7,10 @@ import type { Database } from '../platform/database/database';
 import { comments } from '../social/tables';
 import type { Cause } from './causes';
 import { push } from './push';
-import { readNotifications, stands } from './reading';
+import { stands } from './reading';
 import { mutedNotifications, notifications } from './tables';
 
-/** Small enough that the recipients of a push fit into one event. */
+/** Recipients in one transaction, so that an angler with many followers holds up nobody. */
 const batchSize = 100;
 
 interface News {
@@ -84,13 +83,7 @@ async function tell(tx: Database, news: News, createdAt: Date): Promise<void> {
   );
   // No row stays for what may not be seen, so that it can still notify once it may.
   await tx.delete(notifications).where(and(isAdded, not(stands)));
-  const told = await readNotifications(tx, isAdded, batchSize);
-  if (told[0])
-    await push(
-      tx,
-      told.map(({ userId }) => userId),
-      pushMessage.parse(told[0]),
-    );
+  await push(tx, await tx.select().from(notifications).where(isAdded));
 }
 
 /** Safe to repeat: a row is unique for its cause, and only a new row is pushed. */

@@ -1,4 +1,3 @@
-import type { PushMessage } from '@petri/contract/notifications';
 import { eq, inArray } from 'drizzle-orm';
 import { sessions } from '../accounts/tables';
 import type { AppContext } from '../platform/context';
@@ -18,16 +17,19 @@ export async function recordRegistration(
 }
 
 /** Reaches the running apps of those users who have registered one, when the transaction commits. */
-export async function push(tx: Database, userIds: string[], message: PushMessage): Promise<void> {
+export async function push(tx: Database, added: { id: string; userId: string }[]): Promise<void> {
   const registered = await tx
     .selectDistinct({ userId: sessions.userId })
     .from(sessions)
     .innerJoin(pushRegistrations, eq(pushRegistrations.sessionId, sessions.id))
-    .where(inArray(sessions.userId, userIds));
-  if (registered.length === 0) return;
-  await sendToUsers(
-    tx,
-    registered.map(({ userId }) => userId),
-    { type: 'push', message },
-  );
+    .where(
+      inArray(
+        sessions.userId,
+        added.map(({ userId }) => userId),
+      ),
+    );
+  const reachable = new Set(registered.map(({ userId }) => userId));
+  for (const { id, userId } of added) {
+    if (reachable.has(userId)) await sendToUsers(tx, [userId], { type: 'push', notificationId: id });
+  }
 }

@@ -12,6 +12,7 @@ import { isOpeningPost, threadVisibleTo } from '../forum/visibility';
 import { notBlocked } from '../moderation/notBlocked';
 import type { Database } from '../platform/database/database';
 import { beyond, placeOf, toPage } from '../platform/database/paging';
+import { orNotFound } from '../platform/errors';
 import { comments, likes } from '../social/tables';
 import { notifications } from './tables';
 
@@ -41,7 +42,7 @@ const topic = sql<string>`(case ${notifications.type}
 /** The one rule for pushing, listing and counting. */
 export const stands = sql`(${isNotNull(topic)} and ${notBlocked(userId, actorId)})`;
 
-export async function readNotifications(
+async function readNotifications(
   db: Database,
   where: SQL | undefined,
   limit: number,
@@ -66,6 +67,10 @@ export async function notificationsOf(
     beyond(notifications.createdAt, notifications.id, 'newest', placeOf(cursor)),
   );
   return toPage(await readNotifications(db, where, limit + 1), limit, (item) => item.createdAt);
+}
+
+export async function loadNotification(db: Database, viewerId: string, id: string): Promise<Notification> {
+  return orNotFound((await readNotifications(db, and(eq(userId, viewerId), eq(notifications.id, id)), 1))[0]);
 }
 
 export function unreadOf(viewerId: string): SQL {

@@ -1,5 +1,6 @@
 import {
   countUnread,
+  getNotification,
   getNotificationSettings,
   listNotifications,
   markRead,
@@ -12,7 +13,7 @@ import type { Subject } from '../platform/subject';
 import { notifyJob } from './causes';
 import { notify } from './notifying';
 import { recordRegistration } from './push';
-import { notificationsOf, unreadCount, unreadOf } from './reading';
+import { loadNotification, notificationsOf, unreadCount, unreadOf } from './reading';
 import { loadSettings, switchType } from './settings';
 import { notifications } from './tables';
 
@@ -20,6 +21,7 @@ export const notificationsSubject: Subject = {
   routes(router, context) {
     const { db } = context;
     router.handle(listNotifications, ({ query, viewer }) => notificationsOf(db, viewer.id, query));
+    router.handle(getNotification, ({ params, viewer }) => loadNotification(db, viewer.id, params.id));
     router.handle(countUnread, async ({ viewer }) => ({ count: await unreadCount(db, viewer.id) }));
     router.handle(markRead, async ({ body, viewer }) => {
       const about = body.refId ? eq(notifications.refId, body.refId) : undefined;
