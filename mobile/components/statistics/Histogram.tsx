@@ -37,7 +37,11 @@ export function Histogram({ title, counts, nameOf, tickOf, tickEvery, onPress }:
     <View>
       <ChartCanvas height={140} label={summary}>
         {({ VictoryAxis, VictoryBar, VictoryChart }, size) => (
-          <VictoryChart {...size} padding={padding} domain={{ x: [-0.5, counts.length - 0.5], y: [0, highest] }}>
+          <VictoryChart
+            {...size}
+            padding={padding}
+            domain={{ x: [-0.5, counts.length - 0.5], y: [0, highest] }}
+          >
             <VictoryAxis
               crossAxis={false}
               style={columnAxis}
