@@ -1,10 +1,11 @@
-import type { Catch } from '@petri/contract/catches';
 import { termLabel } from '@petri/contract/vocabulary';
 import { mdiEyeOffOutline, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
+import { AnglerLink } from '@/components/anglers/AnglerLink';
+import { ReportButton } from '@/components/moderation/ReportButton';
+import { CommentSection } from '@/components/social/CommentSection';
+import { LikeButton } from '@/components/social/LikeButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
@@ -13,8 +14,6 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { space } from '@/constants/theme';
 import { deleteOwnCatch, editCatch } from '@/hooks/catchActions';
 import { useCatchEntry, type CatchEntry } from '@/hooks/catches';
 import { useCatchText } from '@/locales/catches';
@@ -29,9 +28,9 @@ function leave(): void {
   else router.replace('/logbook');
 }
 
-function Actions({ entry: { basis, draft, isOwn } }: { entry: CatchEntry }): ReactElement | null {
+function Actions({ entry: { basis, draft, isOwn } }: { entry: CatchEntry }): ReactElement {
   const t = useCommonText();
-  if (!isOwn) return null;
+  if (!isOwn) return <ReportButton targetType="catch" targetId={basis.id} />;
   return (
     <>
       {!draft && <IconButton icon={mdiPencilOutline} label={t('edit')} onPress={() => editCatch(basis.id)} />}
@@ -43,17 +42,6 @@ function Actions({ entry: { basis, draft, isOwn } }: { entry: CatchEntry }): Rea
         />
       )}
     </>
-  );
-}
-
-function Owner({ item: { owner } }: { item: Catch }): ReactElement {
-  return (
-    <Touchable role="link" onPress={() => router.push(`/angler/${owner.id}`)} style={styles.owner}>
-      <Avatar angler={owner} size={36} />
-      <Text variant="strong" numberOfLines={1} style={styles.fill}>
-        {owner.displayName}
-      </Text>
-    </Touchable>
   );
 }
 
@@ -83,10 +71,12 @@ function Body({ entry: { basis, draft, item, isOwn } }: { entry: CatchEntry }): 
       )}
       {item && (
         <Row>
-          <Owner item={item} />
+          <AnglerLink angler={item.owner} />
+          <LikeButton item={item} />
         </Row>
       )}
       <CatchFacts content={content} isOwn={isOwn} />
+      {item && <CommentSection item={item} />}
     </>
   );
 }
@@ -103,8 +93,3 @@ export function CatchDetail({ id }: { id: string }): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  owner: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.between },
-  fill: { flex: 1 },
-});

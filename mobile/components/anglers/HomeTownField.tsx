@@ -1,0 +1,63 @@
+import type { HomeTown } from '@petri/contract/anglers';
+import { mdiClose, mdiMapMarkerOutline } from '@mdi/js';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Panel } from '@/components/ui/Panel';
+import { QueryView } from '@/components/ui/QueryView';
+import { TextField } from '@/components/ui/TextField';
+import { useTowns } from '@/hooks/anglers';
+import { useDebounced } from '@/hooks/debounce';
+import { useAnglerText } from '@/locales/anglers';
+
+interface Props {
+  chosen: string | null;
+  onChange: (town: HomeTown | null) => void;
+}
+
+function Matches({ typed, onChange }: { typed: string } & Pick<Props, 'onChange'>): ReactElement {
+  const t = useAnglerText();
+  return (
+    <QueryView query={useTowns(useDebounced(typed))}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <Notice message={t('noTown')} />
+        ) : (
+          <Panel rows>
+            {items.map((town) => (
+              <ListRow key={town.id} title={town.name} subtitle={town.state} onPress={() => onChange(town)} />
+            ))}
+          </Panel>
+        )
+      }
+    </QueryView>
+  );
+}
+
+export function HomeTownField({ chosen, onChange }: Props): ReactElement {
+  const t = useAnglerText();
+  const [typed, setTyped] = useState('');
+  if (chosen !== null) {
+    const remove = <IconButton icon={mdiClose} label={t('removeTown')} onPress={() => onChange(null)} />;
+    return (
+      <Panel rows label={t('homeTown')}>
+        <ListRow icon={mdiMapMarkerOutline} title={chosen} right={remove} />
+      </Panel>
+    );
+  }
+  return (
+    <>
+      <TextField
+        label={t('homeTown')}
+        hint={t('homeHint')}
+        icon={mdiMapMarkerOutline}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={60}
+        autoCorrect={false}
+      />
+      {typed.trim() !== '' && <Matches typed={typed.trim()} onChange={onChange} />}
+    </>
+  );
+}
