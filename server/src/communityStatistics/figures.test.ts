@@ -93,3 +93,23 @@ test('a catch ages out after three years, whether or not the job has run', async
   await app.runJobs();
   expect((await read()).total).toBe(10);
 });
+
+test('counts stay exact while anglers write and the job runs at once', async () => {
+  const { waterId, read } = await newWater();
+  app.clock.set('2026-07-01T08:00:00Z');
+  const anglers = await Promise.all(Array.from({ length: 6 }, () => app.createUser()));
+  const writing = anglers.map(async (angler) => {
+    const publish = (fields: object) => app.publishCatch(angler, { waterId, species: 'asp', ...fields });
+    const moved = await publish({ caughtAt: '2023-06-30T08:00:00Z' });
+    await publish({ caughtAt: '2023-06-30T08:00:00Z' });
+    const deleted = await publish({});
+    await Promise.all([
+      publish({ species: 'chub' }),
+      publish({ id: moved.id, species: 'chub' }),
+      app.ok('DELETE', `/catches/${deleted.id}`, { as: angler }),
+      app.runJobs(),
+    ]);
+  });
+  await Promise.all(writing);
+  expect(await read()).toMatchObject({ total: 12, bySpecies: [{ key: 'chub', count: 12 }] });
+});
