@@ -6,6 +6,7 @@ import { AnglerLink } from '@/components/anglers/AnglerLink';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { CommentSection } from '@/components/social/CommentSection';
 import { LikeButton } from '@/components/social/LikeButton';
+import { NewBestNote } from '@/components/statistics/NewBestNote';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
@@ -64,6 +65,7 @@ function Body({ entry: { basis, draft, item, isOwn } }: { entry: CatchEntry }): 
       <Text role="heading" aria-level={2} variant="title">
         {termLabel('species', content.species, language)}
       </Text>
+      {item && <NewBestNote item={item} />}
       {draft && (
         <Panel label={t('waitingHeading')} right={<DraftTag draft={draft} />}>
           <DraftState draft={draft} onGone={leave} />
