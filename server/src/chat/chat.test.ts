@@ -56,7 +56,7 @@ test('a resent message is confirmed again and stored once', async () => {
   const { groupId, anna, draft, enter } = await newClub();
   const client = await enter(anna);
   const message = draft('Petri');
-  for (const _attempt of [1, 2]) {
+  for (let attempt = 0; attempt < 2; attempt++) {
     client.send({ type: 'message', message });
     expect((await client.next('message')).message).toMatchObject({ id: message.id, sequence: 1 });
   }
@@ -95,7 +95,7 @@ test('only members read, post and see photos, and leaving takes effect on an ope
   const outside = await enter(stranger);
   outside.send({ type: 'history', groupId });
   outside.send({ type: 'message', message: draft('hello') });
-  for (const _frame of [1, 2, 3]) expect((await outside.next('error')).code).toBe('not_a_member');
+  for (let frame = 0; frame < 3; frame++) expect((await outside.next('error')).code).toBe('not_a_member');
 
   const client = await enter(anna);
   expect((await client.next('history')).messages).toMatchObject([{ mentionIds: [anna.id] }]);

@@ -53,18 +53,16 @@ export async function postMessage(
       .from(users)
       .where(and(inArray(users.id, named), inClub, ne(users.id, senderId), notBlocked(senderId, users.id)));
     const mentionIds = mentioned.map((user) => user.id);
-    await tx
-      .insert(chatMessages)
-      .values({
-        id,
-        clubId,
-        sequence,
-        senderId,
-        text: text || null,
-        photoKey,
-        mentionIds,
-        sentAt: context.now(),
-      });
+    await tx.insert(chatMessages).values({
+      id,
+      clubId,
+      sequence,
+      senderId,
+      text: text || null,
+      photoKey,
+      mentionIds,
+      sentAt: context.now(),
+    });
     if (mentionIds.length > 0) {
       const cause = { actorId: senderId, refId: clubId, sourceId: id, recipientIds: mentionIds };
       await queueNotification(tx, { type: 'mention', ...cause });
