@@ -1,7 +1,11 @@
 import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { useTestApp } from '../../testing/testApp';
+import { openSocket } from '../../testing/testSocket';
 import { follows } from '../anglers/tables';
+import { postMessage } from '../chat/writing';
+import { ensureClub } from '../clubs/directory';
 import { forumPosts } from '../forum/tables';
 import { blocks } from '../moderation/tables';
 import { queueNotification } from './causes';
@@ -61,6 +65,21 @@ test('a catch notifies once, and only shows while it may be seen', async () => {
   expect(await inbox(follower)).toEqual([]);
 });
 
+test('like, unlike, like notifies once, and a comment notifies the owner', async () => {
+  const { owner, follower } = await ownerAndFollower();
+  const { id } = await app.publishCatch(owner);
+  for (const method of ['PUT', 'DELETE', 'PUT']) {
+    await app.ok(method, `/catches/${id}/like`, { as: follower });
+    await app.runJobs();
+  }
+  for (const as of [follower, owner])
+    await app.ok('POST', `/catches/${id}/comments`, { as, body: { text: 'Petri!' } });
+  expect(await inbox(owner)).toMatchObject([
+    { type: 'comment', refId: id },
+    { type: 'like', refId: id },
+  ]);
+});
+
 test("a reply notifies the thread's author and earlier posters until it is hidden", async () => {
   const anglers = [await app.createUser(), await app.createUser(), await app.createUser()];
   const body = { category: 'sea', title: 'Sea trout', text: 'When?' };
@@ -97,6 +116,24 @@ test('a notification is for its recipient only', async () => {
   const [item] = await inbox(follower);
   expect(await app.ok('GET', `/notifications/${item.id}`, { as: follower })).toEqual(item);
   expect((await app.request('GET', `/notifications/${item.id}`, { as: owner })).status).toBe(404);
+});
+
+test('a mention is pushed, and shows until the club is left', async () => {
+  const groupId = (await ensureClub(app.db, { name: 'ASV Forelle', region: 'Berlin' })).club.id;
+  const [anna, ben] = [await app.createUser({ clubId: groupId }), await app.createUser({ clubId: groupId })];
+  await app.ok('PUT', '/push/registration', { as: ben, body: { token: 'phone' } });
+  const client = await openSocket(await app.listen(), ben.token);
+  await client.next('ready');
+
+  await postMessage(app.context, anna.id, { id: randomUUID(), groupId, text: '@Ben', mentionIds: [ben.id] });
+  const [item] = await inbox(ben);
+  expect(item).toMatchObject({ type: 'mention', refId: groupId, topic: 'ASV Forelle' });
+  expect(await client.next('push')).toEqual({ type: 'push', notificationId: item.id });
+  client.socket.terminate();
+
+  await app.updateUser(ben, { clubId: null });
+  expect(await inbox(ben)).toEqual([]);
+  await app.ok('POST', '/auth/logout', { as: ben });
 });
 
 test('a push registration ends with its session', async () => {
