@@ -65,3 +65,21 @@ export const getMe = defineRoute({
   access: 'user',
   response: profile,
 });
+
+export const deleteAccount = defineRoute({
+  method: 'DELETE',
+  path: '/account',
+  summary: 'Delete the account; takes the password where it has one',
+  access: 'user',
+  allowBanned: true,
+  body: z.object({ password: password.optional() }),
+});
+
+export const changePassword = defineRoute({
+  method: 'PUT',
+  path: '/account/password',
+  summary: 'Change the password and end all other sessions',
+  access: 'user',
+  allowBanned: true,
+  body: z.object({ password, newPassword }),
+});

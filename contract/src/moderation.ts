@@ -3,7 +3,15 @@ import { id, idParams, pageOf, pageQuery, ref, text, time, timeInput } from './f
 import { author } from './profile';
 import { defineRoute } from './route';
 
-export const targetTypes = ['catch', 'comment', 'review', 'waterPhoto', 'thread', 'post', 'message', 'profile'] as const;
+export const targetTypes = [
+  'catch',
+  'comment',
+  'review',
+  'waterPhoto',
+  'post',
+  'message',
+  'profile',
+] as const;
 export type TargetType = (typeof targetTypes)[number];
 
 const target = z.object({ targetType: z.enum(targetTypes), targetId: id });
@@ -80,15 +88,6 @@ export const restoreContent = defineRoute({
   summary: 'Dismiss the reports and show the content again',
   access: 'moderator',
   body: target,
-});
-
-export const lockThread = defineRoute({
-  method: 'PUT',
-  path: '/moderation/threads/:id/lock',
-  summary: 'Lock or unlock a forum thread',
-  access: 'moderator',
-  params: idParams,
-  body: z.object({ locked: z.boolean() }),
 });
 
 export const banAngler = defineRoute({

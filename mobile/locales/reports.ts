@@ -8,7 +8,8 @@ export const useReportText = defineTexts('reports', {
     sent: 'Thank you. A moderator will look at it.',
     block: 'Block',
     blockQuestion: 'Block this angler?',
-    blockHint: 'You will no longer see each other’s catches, comments or messages. You can undo this in Settings.',
+    blockHint:
+      'You will no longer see each other’s catches, comments or messages. You can undo this in Settings.',
     blocked: 'Blocked',
     unblock: 'Unblock',
     blockedTitle: 'Blocked anglers',
@@ -22,7 +23,8 @@ export const useReportText = defineTexts('reports', {
     sent: 'Danke. Die Moderation sieht es sich an.',
     block: 'Blockieren',
     blockQuestion: 'Diesen Angler blockieren?',
-    blockHint: 'Ihr seht keine Fänge, Kommentare oder Nachrichten mehr voneinander. In den Einstellungen kannst du das aufheben.',
+    blockHint:
+      'Ihr seht keine Fänge, Kommentare oder Nachrichten mehr voneinander. In den Einstellungen kannst du das aufheben.',
     blocked: 'Blockiert',
     unblock: 'Aufheben',
     blockedTitle: 'Blockierte Angler',

@@ -2,6 +2,7 @@ import { mdiCrownOutline } from '@mdi/js';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AccountPanels } from '@/components/settings/AccountPanels';
 import { DevicePanels } from '@/components/settings/DevicePanels';
 import { SessionButton } from '@/components/settings/SessionButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -15,6 +16,7 @@ export default function SettingsScreen(): ReactElement {
   const t = useSettingsText();
   return (
     <Screen header={<StackHeader title={t('title')} />}>
+      <AccountPanels />
       <DevicePanels />
       <Panel rows>
         <ListRow icon={mdiCrownOutline} title={t('pro')} onPress={() => router.push('/pro')} />

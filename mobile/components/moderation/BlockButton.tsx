@@ -28,5 +28,13 @@ export function BlockButton({ anglerId }: { anglerId: string }): ReactElement {
     if (await confirm({ ...question, destructive: true })) block.mutate();
   }
 
-  return <IconButton icon={mdiCancel} color="muted" label={t('block')} disabled={block.isPending} onPress={() => requireAccount(ask)} />;
+  return (
+    <IconButton
+      icon={mdiCancel}
+      color="muted"
+      label={t('block')}
+      disabled={block.isPending}
+      onPress={() => requireAccount(ask)}
+    />
+  );
 }

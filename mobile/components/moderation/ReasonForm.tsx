@@ -16,7 +16,9 @@ interface Props {
 
 export function ReasonForm({ label, submitLabel, onSubmit }: Props): ReactElement {
   const form = useForm({ resolver: zodResolver(rules), defaultValues: { reason: '' } });
-  const submit = form.handleSubmit(({ reason }) => onSubmit(reason).catch((error: unknown) => showServerErrors(form, error)));
+  const submit = form.handleSubmit(({ reason }) =>
+    onSubmit(reason).catch((error: unknown) => showServerErrors(form, error)),
+  );
   return (
     <>
       <FormField control={form.control} name="reason" label={label} multiline />

@@ -23,7 +23,12 @@ export function ReportButton({ targetType, targetId }: Target): ReactElement {
 
   return (
     <>
-      <IconButton icon={mdiFlagOutline} color="muted" label={t('report')} onPress={() => requireAccount(() => setTarget({ targetType, targetId }))} />
+      <IconButton
+        icon={mdiFlagOutline}
+        color="muted"
+        label={t('report')}
+        onPress={() => requireAccount(() => setTarget({ targetType, targetId }))}
+      />
       <Sheet open={target !== undefined} onClose={() => setTarget(undefined)} title={t('report')}>
         <ReasonForm label={t('why')} submitLabel={t('send')} onSubmit={send} />
       </Sheet>

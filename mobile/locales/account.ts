@@ -1,0 +1,48 @@
+import { defineTexts } from '@/services/i18n';
+
+export const useAccountText = defineTexts('account', {
+  en: {
+    profile: 'Edit profile',
+    notifications: 'Notifications',
+    banned: 'You are banned until {{until}} and can only read. Reason: {{reason}}',
+    moderation: 'Moderation',
+    feedback: 'Send feedback',
+    feedbackText: 'Your idea, or what went wrong',
+    addScreenshot: 'Add screenshot',
+    removeScreenshot: 'Remove screenshot',
+    device: 'Sent along: your name and {{device}}',
+    thanks: 'Thank you for your feedback.',
+    changePassword: 'Change password',
+    password: 'Your password',
+    newPassword: 'New password',
+    passwordChanged: 'Password changed. Other devices are signed out.',
+    delete: 'Delete account',
+    deleteHint:
+      'Your profile, catches, drafts, photos, reviews, likes and follows are deleted for good. Your comments, posts and messages stay, as “Deleted user”.',
+    subscriptionHint: 'This does not end a Pro subscription. Cancel it in the App Store or Google Play.',
+    deleteQuestion: 'Delete your account for good?',
+    deleted: 'Your account is deleted.',
+  },
+  de: {
+    profile: 'Profil bearbeiten',
+    notifications: 'Benachrichtigungen',
+    banned: 'Du bist bis {{until}} gesperrt und kannst nur lesen. Grund: {{reason}}',
+    moderation: 'Moderation',
+    feedback: 'Feedback senden',
+    feedbackText: 'Deine Idee oder was schiefging',
+    addScreenshot: 'Screenshot anhängen',
+    removeScreenshot: 'Screenshot entfernen',
+    device: 'Mitgesendet: dein Name und {{device}}',
+    thanks: 'Danke für dein Feedback.',
+    changePassword: 'Passwort ändern',
+    password: 'Dein Passwort',
+    newPassword: 'Neues Passwort',
+    passwordChanged: 'Passwort geändert. Andere Geräte sind abgemeldet.',
+    delete: 'Konto löschen',
+    deleteHint:
+      'Dein Profil, deine Fänge, Entwürfe, Fotos, Bewertungen, Likes und Follows werden endgültig gelöscht. Kommentare, Beiträge und Nachrichten bleiben als „Gelöschter Nutzer“ stehen.',
+    subscriptionHint: 'Ein Pro-Abo endet dadurch nicht. Kündige es im App Store oder bei Google Play.',
+    deleteQuestion: 'Dein Konto endgültig löschen?',
+    deleted: 'Dein Konto ist gelöscht.',
+  },
+});

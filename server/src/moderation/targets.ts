@@ -1,0 +1,106 @@
+import type { ModerationCase, Target, TargetType } from '@petri/contract/moderation';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Viewer } from '../accounts/sessions';
+import { catchVisibleTo } from '../catches/visibility';
+import type { Database } from '../platform/database/database';
+
+/** How one kind of content is read, in terms of its table's columns. */
+interface Kind {
+  table: string;
+  authorId: SQL;
+  text: SQL;
+  photoKeys?: SQL;
+  threadId?: SQL;
+  /** Who may see it, apart from its status. Without one, everybody. */
+  seenBy?(viewer: Viewer): SQL;
+}
+
+const writing = { authorId: sql`author_id`, text: sql`text` };
+const photoIn = (column: SQL): SQL => sql`array_remove(array[${column}], null)`;
+
+const kinds: Record<TargetType, Kind> = {
+  catch: {
+    table: 'catches',
+    authorId: sql`owner_id`,
+    text: sql`concat_ws(' · ', species, method, bait, notes)`,
+    photoKeys: sql`photo_keys`,
+    seenBy: (viewer) => catchVisibleTo(viewer.id),
+  },
+  comment: {
+    ...writing,
+    table: 'comments',
+    seenBy: (viewer) =>
+      sql`exists (select from catches where catches.id = comments.catch_id and ${catchVisibleTo(viewer.id)})`,
+  },
+  review: { ...writing, table: 'reviews', text: sql`concat_ws(' ', repeat('★', stars), text)` },
+  waterPhoto: {
+    table: 'water_photos',
+    authorId: sql`uploader_id`,
+    text: sql`''`,
+    photoKeys: photoIn(sql`key`),
+  },
+  post: {
+    ...writing,
+    table: 'forum_posts',
+    text: sql`concat_ws(' · ', (select title from forum_threads where forum_threads.id = forum_posts.id), text)`,
+    threadId: sql`thread_id`,
+  },
+  message: {
+    table: 'chat_messages',
+    authorId: sql`sender_id`,
+    text: sql`coalesce(text, '')`,
+    photoKeys: photoIn(sql`photo_key`),
+    seenBy: (viewer) => sql`club_id = ${viewer.clubId}`,
+  },
+  profile: {
+    table: 'users',
+    authorId: sql`id`,
+    text: sql`display_name`,
+    photoKeys: photoIn(sql`avatar_key`),
+  },
+};
+
+const statusOf = (type: TargetType): SQL => (type === 'profile' ? sql`'visible'` : sql`status`);
+
+/** Locks the row, so that simultaneous reports are counted one after the other. */
+export async function lockVisible(
+  tx: Database,
+  { targetType, targetId }: Target,
+  viewer: Viewer,
+): Promise<{ authorId: string | null } | undefined> {
+  const kind = kinds[targetType];
+  const { rows } = await tx.execute<{ authorId: string | null }>(sql`
+    select ${kind.authorId} as "authorId" from ${sql.identifier(kind.table)}
+    where id = ${targetId} and ${statusOf(targetType)} <> 'hidden' and ${kind.seenBy?.(viewer) ?? sql`true`}
+    for no key update`);
+  return rows[0];
+}
+
+export async function readContent(
+  db: Database,
+  { targetType, targetId }: Target,
+): Promise<ModerationCase['content']> {
+  const kind = kinds[targetType];
+  const { rows } = await db.execute<NonNullable<ModerationCase['content']>>(sql`
+    select ${kind.text} as text, ${kind.photoKeys ?? sql`'{}'::text[]`} as "photoKeys",
+      ${statusOf(targetType)} as status, ${kind.threadId ?? sql`null`} as "threadId",
+      (select json_build_object('id', writer_id, 'displayName', name, 'avatarKey', avatar, 'bannedUntil', ban)
+       from (select id, display_name, avatar_key, banned_until from users) as writers (writer_id, name, avatar, ban)
+       where writer_id = ${kind.authorId}) as author
+    from ${sql.identifier(kind.table)} where id = ${targetId}`);
+  return rows[0] ?? null;
+}
+
+/** Hidden without a reason means that a review is pending. Profiles have no status. */
+export async function setHidden(
+  tx: Database,
+  { targetType, targetId }: Target,
+  hidden: boolean,
+  reason: string | null = null,
+): Promise<void> {
+  if (targetType === 'profile') return;
+  const shown = targetType === 'catch' ? 'published' : 'visible';
+  await tx.execute(sql`
+    update ${sql.identifier(kinds[targetType].table)}
+    set status = ${hidden ? 'hidden' : shown}, hidden_reason = ${reason} where id = ${targetId}`);
+}
