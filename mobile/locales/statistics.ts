@@ -76,7 +76,7 @@ export const useStatisticsText = defineTexts('statistics', {
     opensBests: 'Bestmarken je Fischart',
     unlocked: 'Statistik freigeschaltet',
     unlockedHint: 'Mit jedem weiteren Fang wird das Bild schärfer.',
-    period: 'Zeitraum',
+    period: 'Zeit',
     allTime: 'Gesamte Zeit',
     lastDays: 'Letzte {{count}} Tage',
     species: 'Arten',
