@@ -2,7 +2,6 @@ import { useEffect, type ReactElement } from 'react';
 import { PushBanner } from '@/components/notifications/PushBanner';
 import { useFreshProfile } from '@/hooks/account';
 import { useSocket } from '@/hooks/socket';
-import { useUnlockWatch } from '@/hooks/unlock';
 import { useUploadQueue } from '@/hooks/uploadQueue';
 import { followCrashConsent, reportError } from '@/services/crashReports';
 import { forgetPosition } from '@/services/location';
@@ -19,7 +18,6 @@ export default function Background(): ReactElement | null {
   useFreshProfile();
   useUploadQueue();
   useSocket();
-  useUnlockWatch();
   useEffect(followCrashConsent, []);
   // By the count, this also sees an account that left before this part had loaded.
   const departures = useSession((session) => session.departures);
