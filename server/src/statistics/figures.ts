@@ -31,13 +31,14 @@ interface Counted {
   species: (Figures['bests'][number] & { count: number; weighed: number; weightKg: number })[] | null;
 }
 
+/** Narrows by value alone, because a join on species is planned as a loop over all catches for each. */
 function holders(column: 'length_cm' | 'weight_kg'): SQL {
   const value = sql.raw(column);
   return sql`(select distinct on (species) species,
       json_build_object('id', id, 'value', ${value},
         'caughtAt', to_char(caught_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) as best
-    from mine where (species, ${value}) in (select species, ${value} from kinds)
-    order by species, caught_at, id)`;
+    from mine where ${value} = any(array(select ${value} from kinds))
+    order by species, ${value} desc, caught_at, id)`;
 }
 
 const counted = sql<Counted>`(
@@ -49,10 +50,10 @@ const counted = sql<Counted>`(
       max(length_cm) as length_cm, max(weight_kg) as weight_kg
     from mine group by species
   ), grouped as (
-    select species, hour, month, bait, method, water_id as "waterId", count(*)
-    from (select *, date_part('hour', wall) as hour,
-      date_part('year', wall) * 12 + date_part('month', wall) - 1 as month from mine) timed
-    group by grouping sets ((species, hour), month, bait, method, water_id)
+    select species, hour, date_part('year', start) * 12 + date_part('month', start) - 1 as month,
+      bait, method, water_id as "waterId", count(*)
+    from (select *, date_part('hour', wall) as hour, date_trunc('month', wall) as start from mine) timed
+    group by grouping sets ((species, hour), start, bait, method, water_id)
   )
   select json_build_object(
     'groups', (select json_agg(named order by count desc, "waterName", coalesce(bait, method) collate "C")
