@@ -6,7 +6,6 @@ import { accountDrafts } from '@/services/drafts/accountDrafts';
 import { abandonedForms } from '@/services/drafts/keptForms';
 import { locks } from '@/services/drafts/sharing';
 import { useAccountId } from '@/store/session';
-import { useUnlockWatch } from './unlock';
 import { useSurroundingWaters } from './waterChoices';
 import { useSavedWaters } from './waters';
 
@@ -17,12 +16,11 @@ async function reopenInterruptedForm(): Promise<void> {
   if (interrupted) router.push(interrupted.original ? `/catch/${interrupted.id}/edit` : '/catch/new');
 }
 
-/** On every screen: sends the account's drafts, marks the third catch and stocks up on waters for the next. */
+/** Sends the signed-in account's drafts, whichever screen shows, and stocks up on waters for the next one. */
 export function useUploadQueue(): void {
   const accountId = useAccountId();
   useSurroundingWaters();
   useSavedWaters();
-  useUnlockWatch();
   useEffect(() => {
     if (!accountId) return;
     accountDrafts();

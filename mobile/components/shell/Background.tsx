@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { PushBanner } from '@/components/notifications/PushBanner';
 import { useFreshProfile } from '@/hooks/account';
 import { useSocket } from '@/hooks/socket';
+import { useUnlockWatch } from '@/hooks/unlock';
 import { useUploadQueue } from '@/hooks/uploadQueue';
 import { followCrashConsent, reportError } from '@/services/crashReports';
 import { forgetPosition } from '@/services/location';
@@ -17,6 +18,7 @@ function forgetLastAccount(): void {
 export default function Background(): ReactElement | null {
   useFreshProfile();
   useUploadQueue();
+  useUnlockWatch();
   useSocket();
   useEffect(followCrashConsent, []);
   // By the count, this also sees an account that left before this part had loaded.
