@@ -25,6 +25,7 @@ export default function FeedScreen(): ReactElement {
   const actions = (
     <>
       <IconButton
+        variant="panel"
         icon={mdiAccountSearchOutline}
         label={anglers('find')}
         onPress={() => router.push('/anglers')}

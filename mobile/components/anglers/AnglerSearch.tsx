@@ -23,7 +23,7 @@ function Result({ angler }: { angler: FoundAngler }): ReactElement {
   const facts = [angler.homeRegion, distance || t('catchCount', { count: angler.catchCount })];
   return (
     <Row style={styles.result}>
-      <AnglerLink angler={angler} caption={facts.filter(Boolean).join(' · ')} />
+      <AnglerLink angler={angler} caption={facts.filter(Boolean).join('\n')} />
       <FollowButton key={angler.id} angler={angler} compact />
     </Row>
   );
