@@ -54,6 +54,8 @@ test('Acceptance 2: a catch saved offline survives a reload and is published on 
   expect(await catchesOf(anna)).toMatchObject([
     { species: 'pike', status: 'published', photoKeys: { length: 1 } },
   ]);
+  await page.goto(`/angler/${anna.id}`);
+  await expect(row).toBeVisible();
 });
 
 test('Acceptance 3: a length of 450 cm blocks the save and states the range', async ({ newUser, openAs }) => {

@@ -9,14 +9,6 @@ export const catchKeys = {
   angler: (id: string) => ['catches', 'angler', id] as const,
 };
 
-const listeners = new Set<(change: CatchChange) => void>();
-
-/** Calls back when the server confirms one of this device's catches, edits or deletions. Returns the way to stop. */
-export function onCatchChange(listener: (change: CatchChange) => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
 /** Marks everything that counts or lists catches as out of date. */
 export function refreshCatchData(): void {
   for (const subject of ['catches', 'statistics', 'me']) {
@@ -39,5 +31,4 @@ export function announceChange(accountId: string, change: CatchChange): void {
   if (change.type === 'published') queryClient.setQueryData(catchKeys.detail(id), change.item);
   else queryClient.removeQueries({ queryKey: catchKeys.detail(id) });
   refreshCatchData();
-  for (const listener of listeners) listener(change);
 }

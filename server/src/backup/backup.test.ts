@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { expect, it, onTestFinished } from 'vitest';
 import { createPostgresDatabase, postgresUrl } from '../../testing/postgres';
 import { useTestApp } from '../../testing/testApp';
@@ -43,4 +44,24 @@ it('restores to the same answers, and refuses a cut-off file and a used database
   const after = await answers(restored.router.fastify, as, paths).finally(restored.close);
   expect(after.map(([status]) => status)).toEqual([200, 200, 200, 200]);
   expect(after).toEqual(await answers(app.fastify, as, paths));
+});
+
+// Never write this fixture again: it stands for the archives that operators already hold.
+it('opens an archive of format 1', async () => {
+  const file = join(app.folder, 'format1.tar');
+  await writeFile(file, gunzipSync(await readFile(new URL('fixtures/format1.tar.gz', import.meta.url))));
+  const env = await emptyPlace('format1');
+  await restoreBackup(env, file, quiet);
+  const restored = await openApp(env);
+  const id = '11111111-1111-4111-8111-111111111111';
+  const get = (url) => restored.router.fastify.inject(`/api/v1${url}`);
+  const item = (await get(`/catches/${id}`)).json();
+  const photo = await get(`/media/${item.photoKeys[0]}`).finally(restored.close);
+  expect(item).toMatchObject({
+    species: 'pike',
+    weightKg: 3.47,
+    waterName: 'Müritz',
+    owner: { displayName: 'Sample' },
+  });
+  expect(photo.headers['content-type']).toBe('image/jpeg');
 });
