@@ -7,7 +7,7 @@ export type MapWater = PinnedWater & Position;
 const worldPoints = 256;
 /** Pins keep about this many screen points apart. */
 const pinSpacing = 48;
-const most = { pins: 200, bytes: 45_000, cells: 4000, watersOfPin: 20 };
+const most = { cells: 4000, watersOfPin: 20 };
 /** About 200 m. Waters this close share one card, since zooming might never part them. */
 const oneSpotDegrees = 0.002;
 
@@ -57,8 +57,8 @@ function toPin(waters: MapWater[], [lng = 0, lat = 0]: number[]): Pin {
   };
 }
 
-/** Null where the answer would be too large. */
-function pinsAt(waters: MapWater[], zoom: number): Pin[] | null {
+/** Each water counts in exactly one pin. Null where there would be far too many. */
+export function pinsAt(waters: MapWater[], zoom: number): Pin[] | null {
   const cells = intoCells(waters, zoom);
   if (!cells) return null;
   const index = new Supercluster<{ cell: MapWater[] }>({
@@ -74,8 +74,7 @@ function pinsAt(waters: MapWater[], zoom: number): Pin[] | null {
     })),
   );
   const clusters = index.getClusters([-180, -90, 180, 90], zoom);
-  if (clusters.length > most.pins) return null;
-  const pins = clusters.map(({ properties, geometry }) => {
+  return clusters.map(({ properties, geometry }) => {
     const members =
       'cluster_id' in properties
         ? ([] as MapWater[]).concat(
@@ -84,14 +83,4 @@ function pinsAt(waters: MapWater[], zoom: number): Pin[] | null {
         : properties.cell;
     return toPin(members, geometry.coordinates);
   });
-  return Buffer.byteLength(JSON.stringify(pins)) > most.bytes ? null : pins;
-}
-
-/** Each water counts in exactly one pin. A crowded area is clustered as if from farther away. */
-export function clusterWaters(waters: MapWater[], zoom: number): Pin[] {
-  for (let level = zoom; level >= 0; level--) {
-    const pins = pinsAt(waters, level);
-    if (pins) return pins;
-  }
-  return [toPin(waters, centreOf(waters))];
 }

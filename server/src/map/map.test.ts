@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { useTestApp } from '../../testing/testApp';
 import { catches } from '../catches/tables';
-import { clusterWaters } from './clustering';
+import { pinsInView } from './view';
 
 describe('the map route', () => {
   const app = useTestApp();
@@ -80,7 +80,7 @@ it('counts each water once and stays under 50 kB at any zoom', () => {
         lat: 47 + ((at * 0.618034) % 1) * spread,
         lng: 6 + ((at * 0.754878) % 1) * spread,
       }));
-      const pins = clusterWaters(waters, zoom);
+      const pins = pinsInView(waters, { south: 46, west: 5, north: 56, east: 15, zoom });
       expect(pins.reduce((sum, pin) => sum + pin.count, 0)).toBe(count);
       expect(Buffer.byteLength(JSON.stringify({ pins }))).toBeLessThan(50_000);
     }),
