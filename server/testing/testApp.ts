@@ -115,16 +115,14 @@ export async function startTestApp(env: Record<string, string> = {}) {
     async createUser(columns: Partial<typeof users.$inferInsert> = {}): Promise<TestUser> {
       const { id = randomUUID(), displayName = `Sample ${id.slice(0, 8)}` } = columns;
       const email = columns.email ?? `${id}@example.org`;
-      await db
-        .insert(users)
-        .values({
-          id,
-          email,
-          displayName,
-          foldedName: foldText(displayName),
-          createdAt: clock.now(),
-          ...columns,
-        });
+      await db.insert(users).values({
+        id,
+        email,
+        displayName,
+        foldedName: foldText(displayName),
+        createdAt: clock.now(),
+        ...columns,
+      });
       return { id, email, token: await openSession(db, id, clock.now()) };
     },
     async updateUser(user: TestUser, columns: Partial<typeof users.$inferInsert>) {

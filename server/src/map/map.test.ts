@@ -43,7 +43,6 @@ describe('the map route', () => {
     expect(await names('species=pike&type=pond')).toEqual([]);
 
     await app.db.update(catches).set({ status: 'hidden' }).where(eq(catches.id, shown.id));
-    app.clock.advance(60_000);
     expect(await names('species=pike')).toEqual([]);
   });
 

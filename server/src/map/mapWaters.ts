@@ -6,14 +6,12 @@ import { eventsMissed } from '../platform/events';
 import { waters } from '../waters/tables';
 import type { MapWater } from './clustering';
 
-const speciesKeptMs = 60_000;
-const everyWater = '';
-
-/** By species key. Requests that arrive together share one read. */
-const lists = perApp(({ events }) => {
-  const kept = new Map<string, { until: number; list: Promise<MapWater[]> }>();
-  events.on(catalogueChanged, () => kept.clear());
-  events.on(eventsMissed, () => kept.clear());
+/** Requests that arrive together share one read. */
+const catalogue = perApp(({ events }) => {
+  const kept: { list?: Promise<MapWater[]> } = {};
+  const forget = (): void => void delete kept.list;
+  events.on(catalogueChanged, forget);
+  events.on(eventsMissed, forget);
   return kept;
 });
 
@@ -38,18 +36,12 @@ async function readWatersWith(context: AppContext, species: string): Promise<Map
   return (await mapWaters(context)).filter(({ id }) => ids.has(id));
 }
 
-/** All waters, or those with a public catch of a species, from this node's memory. */
-export function mapWaters(context: AppContext, species = everyWater): Promise<MapWater[]> {
-  const kept = lists(context);
-  const now = context.now().getTime();
-  const known = kept.get(species);
-  if (known && known.until > now) return known.list;
-  const fresh =
-    species === everyWater
-      ? { until: Infinity, list: readCatalogue(context) }
-      : { until: now + speciesKeptMs, list: readWatersWith(context, species) };
-  kept.set(species, fresh);
-  // The caller sees the failure; the next one reads again.
-  fresh.list.catch(() => kept.delete(species));
-  return fresh.list;
+/** All waters, from this node's memory. A species is looked up each time, so that a privacy change shows at once. */
+export function mapWaters(context: AppContext, species?: string): Promise<MapWater[]> {
+  if (species) return readWatersWith(context, species);
+  const kept = catalogue(context);
+  return (kept.list ??= readCatalogue(context).catch((error: unknown) => {
+    delete kept.list;
+    throw error;
+  }));
 }
