@@ -193,6 +193,7 @@ test('an edit reorders the photos, and Delete asks first', async ({ newUser, ope
   const anna = await newUser();
   const page = await openAs(anna, '/catch/new');
   await chooseFiles(page, jpeg(await drawPhoto()), jpeg(await drawPhoto(400, 600)));
+  await expect(button(page, 'Photo 2 of 2')).toBeVisible();
   await button(page, 'Pike').click();
   await save(page);
   await expect(button(page, 'Delete')).toBeVisible();
