@@ -8,6 +8,7 @@ import { clubsSubject } from './clubs/subject';
 import { communityStatisticsSubject } from './communityStatistics/subject';
 import { feedbackSubject } from './feedback/subject';
 import { forumSubject } from './forum/subject';
+import { legalSubject } from './legal/subject';
 import { levelsSubject } from './levels/subject';
 import { mapSubject } from './map/subject';
 import { mediaSubject } from './media/subject';
@@ -41,6 +42,7 @@ const contentSubjects: Subject[] = [
   forumSubject,
   moderationSubject,
   feedbackSubject,
+  legalSubject,
 ];
 
 /** In the order in which they start and add their samples to the demo. */
