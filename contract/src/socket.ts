@@ -27,4 +27,6 @@ export type ServerFrame =
   /** Older first. Without `beforeId` it is the newest page. */
   | { type: 'history'; groupId: string; beforeId?: string; messages: ChatMessage[]; hasOlder: boolean }
   | { type: 'message'; message: ChatMessage }
+  /** Delivered messages were hidden, restored, blocked or lost their sender: join again without `afterId`. */
+  | { type: 'outdated' }
   | { type: 'error'; code: string; message: string; groupId?: string; messageId?: string };
