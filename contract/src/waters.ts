@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idParams, latitude, longitude, pageOf, pageQuery, text } from './fields';
+import { id, idParams, latitude, longitude, pageOf, pageQuery, pageSize, ref, text } from './fields';
 import { defineRoute } from './route';
 import { water } from './water';
 
@@ -30,6 +30,23 @@ export const getWater = defineRoute({
   access: 'public',
   params: idParams,
   response: waterWithCredit,
+});
+
+const waterPreview = z.object({ id: ref, photoKey: z.string().nullable(), species: z.array(z.string()) });
+export type WaterPreview = z.infer<typeof waterPreview>;
+
+export const listWaterPreviews = defineRoute({
+  method: 'GET',
+  path: '/water-previews',
+  summary: 'The newest picture and the species most caught lately, for waters whose ids are joined by commas',
+  access: 'public',
+  query: z.object({
+    ids: z
+      .string()
+      .transform((ids) => ids.split(','))
+      .pipe(z.array(id).max(pageSize.max)),
+  }),
+  response: pageOf(waterPreview),
 });
 
 export const listSavedWaters = defineRoute({

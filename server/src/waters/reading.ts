@@ -16,7 +16,7 @@ export async function waterById(db: Database, id: string): Promise<WaterRow> {
   return orNotFound((await db.select().from(waters).where(eq(waters.id, id)))[0]);
 }
 
-const knownSpecies = termsOf('species').map(({ key }) => key);
+export const knownSpecies = termsOf('species').map(({ key }) => key);
 
 /** Free text is left out, so that nobody can write on a water's page through a catch. */
 export async function speciesAt(db: Database, waterId: string): Promise<{ key: string; count: number }[]> {

@@ -2,6 +2,7 @@ import { listWaterSpecies } from '@petri/contract/waterPage';
 import {
   getWater,
   listSavedWaters,
+  listWaterPreviews,
   mostSavedWaters,
   saveWater,
   searchWaters,
@@ -11,6 +12,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { ApiError } from '../platform/errors';
 import type { Subject } from '../platform/subject';
 import { maySeePicture, pictureRoutes } from './pictures';
+import { previewsOf } from './previews';
 import { speciesAt, toWater, waterById } from './reading';
 import { reviewRoutes } from './reviews';
 import { addWaterSamples } from './samples';
@@ -28,6 +30,10 @@ export const watersSubject: Subject = {
       nextCursor: null,
     }));
     router.handle(getWater, async ({ params }) => toWater(await waterById(db, params.id)));
+    router.handle(listWaterPreviews, async ({ query, viewer }) => ({
+      items: await previewsOf(db, query.ids, viewer),
+      nextCursor: null,
+    }));
     router.handle(listWaterSpecies, async ({ params }) => ({
       items: await speciesAt(db, params.id),
       nextCursor: null,
