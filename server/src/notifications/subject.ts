@@ -1,3 +1,4 @@
+import { dayMs } from '@petri/contract/berlinTime';
 import {
   countUnread,
   getNotification,
@@ -8,10 +9,11 @@ import {
   setNotificationType,
 } from '@petri/contract/notifications';
 import { and, eq } from 'drizzle-orm';
-import { onJob } from '../platform/jobs';
+import { onJob, recurringJob } from '../platform/jobs';
 import type { Subject } from '../platform/subject';
 import { notifyJob } from './causes';
 import { notify } from './notifying';
+import { pruneNotifications } from './pruning';
 import { recordRegistration } from './push';
 import { loadNotification, notificationsOf, unreadCount, unreadOf } from './reading';
 import { loadSettings, switchType } from './settings';
@@ -39,5 +41,8 @@ export const notificationsSubject: Subject = {
       recordRegistration(context, viewer.sessionId, body.token),
     );
   },
-  jobs: [onJob(notifyJob, notify)],
+  jobs: [
+    onJob(notifyJob, notify),
+    recurringJob('notifications.prune', dayMs, (context) => pruneNotifications(context)),
+  ],
 };
