@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idParams, pageOf, ref, text } from './fields';
+import { idParams, pageOf, pageQuery, ref, text } from './fields';
 import { ruleMessage } from './language';
 import { author, profile } from './profile';
 import { defineRoute } from './route';
@@ -29,9 +29,9 @@ const search = z.object({ q: text(0, 120).default('') });
 export const searchClubs = defineRoute({
   method: 'GET',
   path: '/clubs',
-  summary: 'Up to 50 clubs by name or region, the largest first',
+  summary: 'Clubs by name or region, the largest first',
   access: 'public',
-  query: search,
+  query: pageQuery.extend(search.shape),
   response: pageOf(club),
 });
 

@@ -20,7 +20,7 @@ const passing = { meta: { persist: false }, staleTime: 0 };
 export function useClubSearch(q: string): PagedQuery<Club> {
   return usePagedQuery(
     ['clubs', 'search', q],
-    (_, signal) => api(searchClubs, { query: { q } }, { signal }),
+    (cursor, signal) => api(searchClubs, { query: { q, cursor } }, { signal }),
     passing,
   );
 }

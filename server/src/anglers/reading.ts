@@ -10,11 +10,11 @@ import { users } from '../accounts/tables';
 import { clubs } from '../clubs/tables';
 import { notBlocked } from '../moderation/notBlocked';
 import { perApp, type AppContext } from '../platform/context';
-import { invalidField, orNotFound } from '../platform/errors';
+import { rankedPage } from '../platform/database/paging';
+import { orNotFound } from '../platform/errors';
 import { nearestTown } from '../towns/towns';
 
 const kmPerDegree = 111.2;
-const maxResults = 500;
 
 function selectAnglers(db: AppContext['db'], viewerId: Parameters<typeof notBlocked>[0], where?: SQL) {
   return db
@@ -52,11 +52,8 @@ function homesAround({ lat, lng }: Position): { within: SQL | undefined; nearest
 export async function findAnglers(
   { db }: AppContext,
   viewer: Viewer,
-  { q, lat, lng, cursor = '0', limit }: ParsedInput<typeof searchAnglers>['query'],
+  { q, lat, lng, ...paging }: ParsedInput<typeof searchAnglers>['query'],
 ): Promise<Page<FoundAngler>> {
-  const offset = Number(cursor);
-  if (!/^\d+$/.test(cursor) || offset >= maxResults)
-    throw invalidField('cursor', { en: 'The cursor is not valid.', de: 'Der Cursor ist ungültig.' });
   // Folding leaves letters, digits and spaces, so the text holds no wildcard.
   const name = foldText(q ?? '');
   if (q && !name) return { items: [], nextCursor: null };
@@ -64,17 +61,19 @@ export async function findAnglers(
     lat === undefined || lng === undefined ? undefined : (nearestTown({ lat, lng }) ?? { lat, lng });
   const homes = origin && homesAround(origin);
   const named = name ? like(users.foldedName, `%${name}%`) : undefined;
-  const rows = await selectAnglers(db, viewer.id, and(ne(users.id, viewer.id), named, homes?.within))
-    .orderBy(
-      ...(homes ? [homes.nearest] : []),
-      ...(name ? [desc(like(users.foldedName, `${name}%`))] : []),
-      desc(users.catchCount),
-      users.id,
-    )
-    .limit(limit + 1)
-    .offset(offset);
+  const { items, nextCursor } = await rankedPage(paging, (offset, limit) =>
+    selectAnglers(db, viewer.id, and(ne(users.id, viewer.id), named, homes?.within))
+      .orderBy(
+        ...(homes ? [homes.nearest] : []),
+        ...(name ? [desc(like(users.foldedName, `${name}%`))] : []),
+        desc(users.catchCount),
+        users.id,
+      )
+      .limit(limit)
+      .offset(offset),
+  );
   return {
-    items: rows.slice(0, limit).map((row) => ({
+    items: items.map((row) => ({
       ...toPublicProfile(row),
       followedByMe: row.followedByMe,
       distanceKm:
@@ -82,6 +81,6 @@ export async function findAnglers(
           ? Math.round(kilometresBetween(origin, { lat: row.lat, lng: row.lng }))
           : null,
     })),
-    nextCursor: rows.length > limit && offset + limit < maxResults ? String(offset + limit) : null,
+    nextCursor,
   };
 }

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { useTestApp } from '../../testing/testApp';
+import { ensureClub } from './directory';
 
 const app = useTestApp();
 
@@ -39,4 +40,15 @@ test('the member count follows joining, changing and leaving', async () => {
   expect(await counts()).toEqual([1, 1]);
   expect((await app.ok('DELETE', `/clubs/${second.id}/membership`, { as })).clubId).toBeNull();
   expect(await counts()).toEqual([1, 0]);
+});
+
+test('a search comes in pages', async () => {
+  const names = ['Seitenfischer A', 'Seitenfischer B', 'Seitenfischer C'];
+  for (const name of names) await ensureClub(app.db, { name, region: 'HH' });
+  const path = '/clubs?q=seitenfischer&limit=2';
+  const first = await app.ok('GET', path);
+  const second = await app.ok('GET', `${path}&cursor=${first.nextCursor}`);
+  expect([...first.items, ...second.items].map(({ name }) => name)).toEqual(names);
+  expect(second.nextCursor).toBeNull();
+  expect((await app.request('GET', `${path}&cursor=next`)).status).toBe(400);
 });

@@ -1,12 +1,13 @@
 import type { ClubInput, Club } from '@petri/contract/clubs';
+import type { Page, PageQuery } from '@petri/contract/fields';
 import { and, desc, eq, like, or, sql } from 'drizzle-orm';
 import { onlyRow, type Database } from '../platform/database/database';
+import { rankedPage } from '../platform/database/paging';
 import { orNotFound } from '../platform/errors';
 import { regionName } from '../towns/states';
 import { clubKey } from './clubKey';
 import { clubs } from './tables';
 
-const mostFound = 50;
 const mostSearchWords = 8;
 
 const clubColumns = {
@@ -18,16 +19,21 @@ const clubColumns = {
 };
 
 /** Every word must be part of the name, or be the region. */
-export function findClubs(db: Database, typed: string): Promise<Club[]> {
+export function findClubs(db: Database, typed: string, paging: PageQuery): Promise<Page<Club>> {
   const inName = (words: string) => like(clubs.folded, `%${clubKey(words)}%`);
   const inRegion = (words: string) => eq(clubs.region, regionName(words));
   const words = typed.split(/\s+/, mostSearchWords);
-  return db
-    .select(clubColumns)
-    .from(clubs)
-    .where(or(inName(typed), inRegion(typed), and(...words.map((word) => or(inName(word), inRegion(word))))))
-    .orderBy(desc(clubs.memberCount), clubs.folded, clubs.id)
-    .limit(mostFound);
+  return rankedPage(paging, (offset, limit) =>
+    db
+      .select(clubColumns)
+      .from(clubs)
+      .where(
+        or(inName(typed), inRegion(typed), and(...words.map((word) => or(inName(word), inRegion(word))))),
+      )
+      .orderBy(desc(clubs.memberCount), clubs.folded, clubs.id)
+      .limit(limit)
+      .offset(offset),
+  );
 }
 
 export async function clubById(db: Database, id: string): Promise<Club> {

@@ -18,10 +18,7 @@ const mostSuggestions = 8;
 export const clubsSubject: Subject = {
   routes(router, context) {
     const { db } = context;
-    router.handle(searchClubs, async ({ query }) => ({
-      items: await findClubs(db, query.q),
-      nextCursor: null,
-    }));
+    router.handle(searchClubs, ({ query }) => findClubs(db, query.q, query));
     router.handle(getClub, ({ params }) => clubById(db, params.id));
     router.handle(addClub, async ({ body, viewer }) => {
       await spend(context, additionsPerUser, viewer.id);

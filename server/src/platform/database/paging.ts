@@ -1,4 +1,4 @@
-import type { Page } from '@petri/contract/fields';
+import type { Page, PageQuery } from '@petri/contract/fields';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { invalidField } from '../errors';
 
@@ -6,14 +6,15 @@ import { invalidField } from '../errors';
 export type Place = { afterTime: string; afterId: string };
 
 const lastId = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+const badCursor = { en: 'The cursor is not valid.', de: 'Der Cursor ist ungültig.' };
+const mostRanked = 500;
 const cursorForm = /^(\d{1,14})_([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
 
 /** Without a cursor, the place before the first row, so one prepared statement serves every page. */
 export function placeOf(cursor: string | undefined, order: 'newest' | 'oldest' = 'newest'): Place {
   if (!cursor) return { afterTime: order === 'newest' ? 'infinity' : '-infinity', afterId: lastId };
   const [, time, afterId] = cursorForm.exec(cursor) ?? [];
-  if (!afterId)
-    throw invalidField('cursor', { en: 'The cursor is not valid.', de: 'Der Cursor ist ungültig.' });
+  if (!afterId) throw invalidField('cursor', badCursor);
   return { afterTime: new Date(Number(time)).toISOString(), afterId };
 }
 
@@ -33,4 +34,19 @@ export function toPage<Item extends { id: string }>(
   const items = fetched.slice(0, limit);
   const last = fetched.length > limit ? items.at(-1) : undefined;
   return { items, nextCursor: last ? `${Date.parse(timeOf(last))}_${last.id}` : null };
+}
+
+/** A page of a search, which has no stable order to resume from. It ends after the best 500. */
+export async function rankedPage<Item>(
+  { cursor = '0', limit }: PageQuery,
+  read: (offset: number, limit: number) => Promise<Item[]>,
+): Promise<Page<Item>> {
+  const offset = Number(cursor);
+  if (!/^\d+$/.test(cursor) || offset >= mostRanked) throw invalidField('cursor', badCursor);
+  const fetched = await read(offset, limit + 1);
+  const next = offset + limit;
+  return {
+    items: fetched.slice(0, limit),
+    nextCursor: fetched.length > limit && next < mostRanked ? String(next) : null,
+  };
 }
