@@ -14,6 +14,7 @@ import { mapSubject } from './map/subject';
 import { mediaSubject } from './media/subject';
 import { moderationSubject } from './moderation/subject';
 import { notificationsSubject } from './notifications/subject';
+import { ownDataSubject } from './ownData/subject';
 import type { Subject } from './platform/subject';
 import { upkeep } from './platform/upkeep';
 import { socialSubject } from './social/subject';
@@ -43,6 +44,7 @@ const contentSubjects: Subject[] = [
   moderationSubject,
   feedbackSubject,
   legalSubject,
+  ownDataSubject,
 ];
 
 /** In the order in which they start and add their samples to the demo. */
