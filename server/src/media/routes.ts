@@ -13,7 +13,7 @@ import { media } from './tables';
 
 const uploadsPerUser: RateLimit = { name: 'uploads', max: 2000, windowMs: hourMs };
 
-export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
   const noFile = invalidField('file', {
     en: 'Send one photo as the multipart field "file".',
     de: 'Sende ein Foto im Multipart-Feld „file“.',
