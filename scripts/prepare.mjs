@@ -1,7 +1,8 @@
-// Brings a fresh or changed clone to the point where it runs: prepare.mjs [server] [web]
+// Brings a fresh or changed clone to the point where it runs: prepare.mjs [--as-dependency] [server] [web]
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, realpathSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 
 const generated = new Set(['node_modules', 'dist', '.expo', 'ios', 'android']);
 
@@ -32,7 +33,15 @@ const steps = {
   },
 };
 
-for (const name of ['packages', ...process.argv.slice(2)]) {
+const { values, positionals } = parseArgs({
+  options: { 'as-dependency': { type: 'boolean' } },
+  allowPositionals: true,
+});
+// npm runs "prepare" when another project installs this one from git, but also after each install in a clone.
+const installingProject = realpathSync(process.env.npm_config_local_prefix ?? '.');
+if (values['as-dependency'] && installingProject === realpathSync('.')) process.exit(0);
+
+for (const name of ['packages', ...positionals]) {
   const { title, makes, from, run } = steps[name];
   if (existsSync(makes) && from.every((path) => changedAt(path) <= changedAt(makes))) continue;
   // Progress goes to standard error, so that a command's own output stays clean.
