@@ -5,7 +5,7 @@ import { randomBytes } from 'node:crypto';
 import type { AppContext } from '../platform/context';
 import { enqueue, type Job } from '../platform/jobs';
 import { readServerValue, writeServerValue } from '../platform/serverValues';
-import { makeRenditions } from './renditions';
+import { makeRenditions, type ReadUpload } from './renditions';
 import { media } from './tables';
 
 const unattachedLifeMs = 2 * dayMs;
@@ -17,9 +17,9 @@ export const removeFilesJob: Job<{ key: string }> = { name: 'media.remove_files'
 export const fileNameOf = (key: string, size: PhotoSize): string => `${key}-${size}.jpg`;
 
 /** Stores an upload in every size, and gives its key once all are safe. */
-export async function storePhoto(context: AppContext, ownerId: string, upload: Buffer): Promise<string> {
+export async function storePhoto(context: AppContext, ownerId: string, read: ReadUpload): Promise<string> {
   const { db, storage } = context;
-  const renditions = await makeRenditions(upload);
+  const renditions = await makeRenditions(read);
   const key = randomBytes(16).toString('hex');
   // The row comes first, so that the sweep finds whatever a crash leaves behind.
   await db.insert(media).values({ key, ownerId, createdAt: context.now() });
@@ -28,8 +28,8 @@ export async function storePhoto(context: AppContext, ownerId: string, upload: B
   );
   const failure = writes.find((write) => write.status === 'rejected');
   if (!failure) return key;
-  await removeFiles(context, { key });
-  await db.delete(media).where(eq(media.key, key));
+  // Either is enough, as a job or the sweep does the rest, and what broke the write may break one of them.
+  await Promise.allSettled([removeFiles(context, { key }), db.delete(media).where(eq(media.key, key))]);
   throw failure.reason;
 }
 

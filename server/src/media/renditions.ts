@@ -1,4 +1,5 @@
 import { photoEdges, photoLimits, photoSizes, type PhotoSize } from '@petri/contract/media';
+import fastq from 'fastq';
 import sharp from 'sharp';
 import { ApiError } from '../platform/errors';
 
@@ -39,8 +40,12 @@ async function assertWithinLimits(upload: Buffer): Promise<void> {
 const fitting = (size: PhotoSize) =>
   ({ width: photoEdges[size], height: photoEdges[size], fit: 'inside', withoutEnlargement: true }) as const;
 
-/** The JPEG of each size: upright, in sRGB, and made from bare pixels so that no metadata survives. */
-export async function makeRenditions(upload: Buffer): Promise<[PhotoSize, Buffer][]> {
+/** Called when it is the upload's turn. */
+export type ReadUpload = () => Promise<Buffer>;
+type Renditions = [PhotoSize, Buffer][];
+
+async function render(read: ReadUpload): Promise<Renditions> {
+  const upload = await read();
   await assertWithinLimits(upload);
   const { data, info } = await sharp(upload, { failOn: 'error', autoOrient: true })
     .resize(fitting('full'))
@@ -60,4 +65,12 @@ export async function makeRenditions(upload: Buffer): Promise<[PhotoSize, Buffer
       .jpeg({ quality: photoLimits.jpegQuality * 100 })
       .toBuffer();
   return Promise.all(photoSizes.map(async (size) => [size, await encode(size)] as [PhotoSize, Buffer]));
+}
+
+// More would multiply the memory, and take all four threads that Node also reads files with.
+const rendering = fastq.promise(render, 2);
+
+/** The JPEG of each size: upright, in sRGB, and made from bare pixels so that no metadata survives. */
+export function makeRenditions(read: ReadUpload): Promise<Renditions> {
+  return rendering.push(read);
 }

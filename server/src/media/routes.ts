@@ -1,38 +1,17 @@
 import { hourMs } from '@petri/contract/berlinTime';
-import { getMedia, photoLimits, uploadMedia } from '@petri/contract/media';
+import { getMedia, uploadMedia } from '@petri/contract/media';
 import { eq, sql } from 'drizzle-orm';
-import type { FastifyRequest } from 'fastify';
 import type { Viewer } from '../accounts/sessions';
 import type { AppContext } from '../platform/context';
-import { ApiError, errorCode, invalidField, notFound, orNotFound } from '../platform/errors';
+import { notFound, orNotFound } from '../platform/errors';
 import type { Router } from '../platform/http/router';
 import { spend, type RateLimit } from '../platform/rateLimit';
 import type { PhotoAccess } from './access';
-import { fileNameOf, storePhoto } from './photoStore';
+import { fileNameOf } from './photoStore';
 import { media } from './tables';
+import { storeUpload } from './upload';
 
 const uploadsPerUser: RateLimit = { name: 'uploads', max: 2000, windowMs: hourMs };
-
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  const noFile = invalidField('file', {
-    en: 'Send one photo as the multipart field "file".',
-    de: 'Sende ein Foto im Multipart-Feld „file“.',
-  });
-  try {
-    const file = await request.file({
-      limits: { fileSize: photoLimits.bytes, files: 1, fields: 10, fieldSize: 1024 },
-    });
-    if (file?.fieldname === 'file') return await file.toBuffer();
-  } catch (error) {
-    if (errorCode(error) !== 'FST_REQ_FILE_TOO_LARGE') throw noFile;
-    const megabytes = photoLimits.bytes / 2 ** 20;
-    throw new ApiError(413, 'photo_too_large', {
-      en: `The photo is larger than ${megabytes} MB.`,
-      de: `Das Foto ist größer als ${megabytes} MB.`,
-    });
-  }
-  throw noFile;
-}
 
 export function mediaRoutes(router: Router, context: AppContext, accessRules: PhotoAccess[]): void {
   const photoByKey = context.db
@@ -51,7 +30,7 @@ export function mediaRoutes(router: Router, context: AppContext, accessRules: Ph
 
   router.handle(uploadMedia, async ({ viewer, request }) => {
     await spend(context, uploadsPerUser, viewer.id);
-    return { key: await storePhoto(context, viewer.id, await readUpload(request)) };
+    return { key: await storeUpload(context, viewer.id, request) };
   });
 
   router.handle(getMedia, async ({ params: { key }, query: { size }, viewer, request, reply }) => {

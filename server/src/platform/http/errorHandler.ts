@@ -4,7 +4,8 @@ import { ApiError, errorCode, withoutQuery } from '../errors';
 import { languageOf } from './router';
 
 const diskFull = /^(ENOSPC|EDQUOT|53100)$/;
-const unreachable = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0.|53300)$/;
+const unreachable =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08...|57P0.|53300)$/;
 const brokenReference = '23503';
 
 function toApiError(error: unknown): ApiError {
