@@ -83,3 +83,36 @@ export const changePassword = defineRoute({
   allowBanned: true,
   body: z.object({ password, newPassword }),
 });
+
+export const signInOptions = z.object({
+  providers: z.array(z.object({ id: z.string(), label: z.string() })),
+  resetByMail: z.boolean(),
+  /** Whom to ask for a reset link, in the operator's words. */
+  supportContact: z.string().nullable(),
+});
+export type SignInOptions = z.infer<typeof signInOptions>;
+
+export const getSignInOptions = defineRoute({
+  method: 'GET',
+  path: '/auth/options',
+  summary: 'The federated providers, and how a password is reset',
+  access: 'public',
+  response: signInOptions,
+});
+
+export const requestPasswordReset = defineRoute({
+  method: 'POST',
+  path: '/auth/password-reset',
+  summary: 'Mail a reset link; answers alike whether or not the address has an account',
+  access: 'public',
+  body: z.object({ email }),
+});
+
+export const resetPassword = defineRoute({
+  method: 'POST',
+  path: '/auth/password-reset/complete',
+  summary: 'Set a password with the token of a reset link, end all sessions and open a new one',
+  access: 'public',
+  body: z.object({ token: z.string().max(200), newPassword }),
+  response: signedIn,
+});

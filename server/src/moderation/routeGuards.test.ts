@@ -8,6 +8,10 @@ const app = useTestApp();
 const openToGuests = [
   'POST /auth/register',
   'POST /auth/login',
+  'POST /auth/federated/start',
+  'POST /auth/federated',
+  'POST /auth/password-reset',
+  'POST /auth/password-reset/complete',
   'POST /billing/notifications/app-store',
   'POST /billing/notifications/google-play',
 ];
