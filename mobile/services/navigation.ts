@@ -8,7 +8,7 @@ export function rememberLocation(href: string): void {
 
 /** Opens Sign-in, which afterwards leads to `next`: by default back to the screen that is showing. */
 export function openSignIn(next: string = currentHref): void {
-  if (/^\/(sign-in|register)\b/.test(currentHref)) return;
+  if (/^\/(sign-in|register|reset-password)\b/.test(currentHref)) return;
   router.push({ pathname: '/sign-in', params: { next } });
 }
 

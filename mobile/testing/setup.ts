@@ -41,6 +41,12 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    require('node:crypto').createHash(algorithm).update(text).digest(encoding),
+}));
+jest.mock('expo-web-browser', () => ({
+  openAuthSessionAsync: jest.fn(async () => ({ type: 'cancel' })),
 }));
 
 jest.mock('expo-secure-store', () => {

@@ -1,18 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { Overlays } from '@/components/ui/Overlays';
 import { colors, column } from '@/constants/theme';
-import { useIsOnline } from '@/services/connectivity';
-import { reportError } from '@/services/crashReports';
 import { rememberLocation } from '@/services/navigation';
 import { keepOfflineCache } from '@/services/offlineCache';
 import { queryClient } from '@/services/queryClient';
 import { startUp } from '@/services/startUp';
 import { useLanguage } from '@/store/preferences';
+import { LatePart } from './LatePart';
 
-const backgroundDelayMs = 150;
+const loadBackground = () => import('./Background');
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -24,17 +23,6 @@ function PageFacts(): null {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
   return null;
-}
-
-/** In a browser the connection may drop before this part arrives; it is fetched again on reconnect. */
-function AfterFirstScreen(): ReactElement | null {
-  const [loaded, setLoaded] = useState<{ default: ComponentType }>();
-  const online = useIsOnline();
-  useEffect(() => {
-    const timer = setTimeout(() => import('./Background').then(setLoaded, reportError), backgroundDelayMs);
-    return () => clearTimeout(timer);
-  }, [online]);
-  return loaded ? <loaded.default /> : null;
 }
 
 /** Holds the splash until what is stored has been read, then frames the screens. */
@@ -56,7 +44,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement | 
         <View style={column}>{children}</View>
         <Overlays />
       </View>
-      <AfterFirstScreen />
+      <LatePart load={loadBackground} />
     </QueryClientProvider>
   );
 }
