@@ -10,8 +10,10 @@ import { afterAll, beforeAll, expect, inject } from 'vitest';
 import { openSession } from '../src/accounts/sessions';
 import { users } from '../src/accounts/tables';
 import { openApp } from '../src/app';
+import { catalogueChanged } from '../src/catalogue/events';
 import { runCommand } from '../src/cli/commands';
 import { createProgram } from '../src/cli/program';
+import { publish } from '../src/platform/events';
 import { createLog } from '../src/platform/log';
 import { waters } from '../src/waters/tables';
 import { memoryEngine } from './memoryEngine';
@@ -72,6 +74,15 @@ export async function startTestApp(env: Record<string, string> = {}) {
   });
   const { context } = app;
   const { db } = context;
+
+  /** Events arrive in order, so all earlier ones are in once this one is. */
+  async function eventsDelivered() {
+    const marker = { name: randomUUID() };
+    await Promise.all([
+      new Promise((resolve) => context.events.on(marker, resolve)),
+      publish(db, marker, null),
+    ]);
+  }
 
   async function request(method: string, path: string, { as, body, headers }: RequestOptions = {}) {
     const response = await app.router.fastify.inject({
@@ -142,6 +153,8 @@ export async function startTestApp(env: Record<string, string> = {}) {
         .insert(waters)
         .values({ ...defaults, ...columns })
         .returning();
+      await publish(db, catalogueChanged, null);
+      await eventsDelivered();
       return water!;
     },
     async publishCatch(as: TestUser, { id = randomUUID(), ...fields }: Record<string, unknown> = {}) {

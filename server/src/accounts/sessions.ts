@@ -1,8 +1,10 @@
 import { dayMs } from '@petri/contract/berlinTime';
+import DataLoader from 'dataloader';
 import { eq, lt, sql } from 'drizzle-orm';
 import { hash, randomBytes } from 'node:crypto';
 import { perApp, type AppContext } from '../platform/context';
 import type { Database } from '../platform/database/database';
+import { listPlaceholder, prepared } from '../platform/database/prepared';
 import type { Event } from '../platform/events';
 import { sessions, users } from './tables';
 
@@ -40,7 +42,7 @@ export async function openSession(db: Database, userId: string, now: Date): Prom
   return token;
 }
 
-const sessionByHash = perApp(({ db }) =>
+const sessionsByHash = prepared('sessions_by_hash', (db) =>
   db
     .select({
       id: users.id,
@@ -50,16 +52,28 @@ const sessionByHash = perApp(({ db }) =>
       bannedUntil: users.bannedUntil,
       banReason: users.banReason,
       sessionId: sessions.id,
+      tokenHash: sessions.tokenHash,
       lastUsedAt: sessions.lastUsedAt,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('session_by_hash'),
+    .where(sql`${sessions.tokenHash} = any (${listPlaceholder('hashes', 'text')})`),
+);
+
+/** Requests that arrive together share one query. Nothing is kept, so a ban or sign-out holds at once. */
+const sessionLoader = perApp(
+  ({ db }) =>
+    new DataLoader(
+      async (hashes: readonly string[]) => {
+        const found = await sessionsByHash(db, { hashes });
+        return hashes.map((hash) => found.find(({ tokenHash }) => tokenHash === hash));
+      },
+      { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+    ),
 );
 
 export async function findViewer(context: AppContext, token: string): Promise<Viewer | undefined> {
-  const [found] = await sessionByHash(context).execute({ tokenHash: hashToken(token) });
+  const found = await sessionLoader(context).load(hashToken(token));
   if (!found) return undefined;
   const now = context.now();
   if (now.getTime() - found.lastUsedAt.getTime() > dayMs) {

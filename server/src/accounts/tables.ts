@@ -30,7 +30,8 @@ export const users = pgTable(
   },
   (table) => [
     index().on(table.clubId),
-    index().on(table.homeLat, table.homeLng),
+    index('users_by_home').on(table.homeLat, table.homeLng, table.catchCount, table.id),
+    index('users_by_catch_count').on(table.catchCount, table.id, table.foldedName),
     index('users_folded_name_trigrams').using('gin', table.foldedName.op('gin_trgm_ops')),
     index('users_banned')
       .on(table.bannedUntil, table.id)

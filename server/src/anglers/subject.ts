@@ -12,7 +12,8 @@ import { ApiError } from '../platform/errors';
 import type { Subject } from '../platform/subject';
 import { searchTowns } from '../towns/towns';
 import { changeProfile } from './editing';
-import { findAnglers, loadAngler } from './reading';
+import { loadAngler } from './reading';
+import { findAnglers } from './search';
 import { follows } from './tables';
 
 const townsShown = 8;

@@ -1,16 +1,21 @@
 import type { Catch } from '@petri/contract/catches';
 import type { Page, PageQuery } from '@petri/contract/fields';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { authorColumns } from '../accounts/profiles';
 import { idOrGuest, type Viewer } from '../accounts/sessions';
 import { users } from '../accounts/tables';
-import { perApp, type AppContext } from '../platform/context';
-import { beyond, placeOf, toPage } from '../platform/database/paging';
+import type { AppContext } from '../platform/context';
+import { isoTime } from '../platform/database/columns';
+import { beyond, readPage } from '../platform/database/paging';
+import { prepared } from '../platform/database/prepared';
 import { orNotFound } from '../platform/errors';
-import { waters } from '../waters/tables';
 import { catches } from './tables';
 import { catchVisibleTo } from './visibility';
 
 const viewerId = sql.placeholder('viewerId');
+
+const spot = (coordinate: SQLWrapper): SQL<number | null> =>
+  sql`case when ${catches.spotPublic} or ${catches.ownerId} = ${viewerId} then ${coordinate} end`;
 
 export interface CatchQuery {
   where: SQL | undefined;
@@ -28,38 +33,26 @@ export type CatchReader = (
  * `viewerId` and `limit` are always set.
  */
 export function catchReader(name: string, { where, orderBy }: CatchQuery): CatchReader {
-  const statement = perApp(({ db }) =>
+  const read = prepared(name, (db) =>
     db
       .select({
         ...getTableColumns(catches),
-        displayName: users.displayName,
-        avatarKey: users.avatarKey,
-        waterName: waters.name,
+        owner: authorColumns,
+        waterName: sql<string | null>`(select name from waters where waters.id = ${catches.waterId})`,
+        lat: spot(catches.lat),
+        lng: spot(catches.lng),
+        caughtAt: isoTime(catches.caughtAt),
+        createdAt: isoTime(catches.createdAt),
         likedByMe: sql<boolean>`${catches.likeCount} > 0 and exists (
           select from likes where likes.catch_id = ${catches.id} and likes.user_id = ${viewerId})`,
       })
       .from(catches)
       .innerJoin(users, eq(users.id, catches.ownerId))
-      .leftJoin(waters, eq(waters.id, catches.waterId))
       .where(and(where, catchVisibleTo(viewerId)))
       .orderBy(...orderBy)
-      .limit(sql.placeholder('limit'))
-      .prepare(name),
+      .limit(sql.placeholder('limit')),
   );
-  return async (context, viewer, values) => {
-    const rows = await statement(context).execute({ ...values, viewerId: idOrGuest(viewer) });
-    return rows.map((row) => {
-      const showsSpot = row.spotPublic || row.ownerId === viewer?.id;
-      return {
-        ...row,
-        owner: { id: row.ownerId, displayName: row.displayName, avatarKey: row.avatarKey },
-        lat: showsSpot ? row.lat : null,
-        lng: showsSpot ? row.lng : null,
-        caughtAt: row.caughtAt.toISOString(),
-        createdAt: row.createdAt.toISOString(),
-      };
-    });
-  };
+  return ({ db }, viewer, values) => read(db, { ...values, viewerId: idOrGuest(viewer) });
 }
 
 export type CatchLister = (
@@ -75,10 +68,8 @@ export function catchLister(name: string, where: SQL | undefined): CatchLister {
     where: and(where, beyond(catches.caughtAt, catches.id, 'newest')),
     orderBy: [desc(catches.caughtAt), desc(catches.id)],
   });
-  return async (context, viewer, { cursor, limit }, values) => {
-    const found = await read(context, viewer, { ...values, ...placeOf(cursor), limit: limit + 1 });
-    return toPage(found, limit, (item) => item.caughtAt);
-  };
+  return (context, viewer, page, values) =>
+    readPage(page, 'caughtAt', (place) => read(context, viewer, { ...values, ...place }));
 }
 
 const readOne = catchReader('catch_by_id', { where: eq(catches.id, sql.placeholder('id')), orderBy: [] });

@@ -15,6 +15,8 @@ import { owningUser } from '../accounts/userColumns';
 import { instant } from '../platform/database/columns';
 import { waters } from '../waters/tables';
 
+const offered = sql`status = 'published' and visibility <> 'private'`;
+
 export const catches = pgTable(
   'catches',
   {
@@ -44,8 +46,8 @@ export const catches = pgTable(
   },
   (table) => [
     index().on(table.ownerId, table.caughtAt, table.id),
-    index().on(table.ownerId, table.createdAt, table.id),
-    index().on(table.createdAt, table.id, table.ownerId),
+    index('catches_offered_by_owner').on(table.ownerId, table.createdAt, table.id).where(offered),
+    index('catches_offered_by_time').on(table.createdAt, table.id, table.ownerId).where(offered),
     index().on(table.waterId, table.caughtAt, table.id),
     check('catches_private_spot', sql`not (${table.spotPublic} and ${table.visibility} = 'private')`),
     check('catches_photos', sql`cardinality(${table.photoKeys}) between 1 and 5`),

@@ -78,7 +78,7 @@ it('counts each water once and stays under 50 kB at any zoom', () => {
         region: 'Mecklenburg-Vorpommern',
         lat: 47 + ((at * 0.618034) % 1) * spread,
         lng: 6 + ((at * 0.754878) % 1) * spread,
-      }));
+      })).sort((a, b) => a.lat - b.lat);
       const pins = pinsInView(waters, { south: 46, west: 5, north: 56, east: 15, zoom });
       expect(pins.reduce((sum, pin) => sum + pin.count, 0)).toBe(count);
       expect(Buffer.byteLength(JSON.stringify({ pins }))).toBeLessThan(50_000);

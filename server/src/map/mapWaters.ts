@@ -1,47 +1,47 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
-import { catalogueChanged } from '../catalogue/events';
-import { catches } from '../catches/tables';
-import { perApp, type AppContext } from '../platform/context';
-import { eventsMissed } from '../platform/events';
-import { waters } from '../waters/tables';
-import type { MapWater } from './clustering';
+import { eq, sql } from 'drizzle-orm';
+import { heldWaters, type HeldWater } from '../catalogue/heldWaters';
+import type { AppContext } from '../platform/context';
+import type { Database } from '../platform/database/database';
+import { prepared } from '../platform/database/prepared';
+import { speciesStamps, waterSpecies } from '../waters/tables';
 
-/** Requests that arrive together share one read. */
-const catalogue = perApp(({ events }) => {
-  const kept: { list?: Promise<MapWater[]> } = {};
-  const forget = (): void => void delete kept.list;
-  events.on(catalogueChanged, forget);
-  events.on(eventsMissed, forget);
-  return kept;
-});
-
-function readCatalogue({ db }: AppContext): Promise<MapWater[]> {
-  const { id, name, type, region, lat, lng } = waters;
-  return db.select({ id, name, type, region, lat, lng }).from(waters).orderBy(id).execute();
+interface Kept {
+  stamp: string;
+  list: Promise<HeldWater[]>;
 }
 
-async function readWatersWith(context: AppContext, species: string): Promise<MapWater[]> {
-  const rows = await context.db
-    .selectDistinct({ id: catches.waterId })
-    .from(catches)
-    .where(
-      and(
-        eq(catches.species, species),
-        eq(catches.visibility, 'public'),
-        eq(catches.status, 'published'),
-        isNotNull(catches.waterId),
-      ),
-    );
-  const ids = new Set(rows.map(({ id }) => id));
-  return (await mapWaters(context)).filter(({ id }) => ids.has(id));
+/** They go with the catalogue when it is read again. */
+const listsBySpecies = new WeakMap<HeldWater[], Map<string, Kept>>();
+
+const readStamp = prepared('species_stamp', (db) =>
+  db
+    .select()
+    .from(speciesStamps)
+    .where(eq(speciesStamps.species, sql.placeholder('species'))),
+);
+
+async function readWatersWith(db: Database, all: HeldWater[], species: string): Promise<HeldWater[]> {
+  const [row] = await db
+    .select({ ids: sql<string[] | null>`json_agg(${waterSpecies.waterId})` })
+    .from(waterSpecies)
+    .where(eq(waterSpecies.species, species));
+  const ids = new Set(row?.ids);
+  return all.filter(({ id }) => ids.has(id));
 }
 
-/** All waters, from this node's memory. A species is looked up each time, so that a privacy change shows at once. */
-export function mapWaters(context: AppContext, species?: string): Promise<MapWater[]> {
-  if (species) return readWatersWith(context, species);
-  const kept = catalogue(context);
-  return (kept.list ??= readCatalogue(context).catch((error: unknown) => {
-    delete kept.list;
+/** A species' stamp is read each time, so that a privacy change shows at once on every node. */
+export async function mapWaters(context: AppContext, species?: string): Promise<HeldWater[]> {
+  const all = await heldWaters(context);
+  if (!species) return all;
+  const [{ stamp } = { stamp: '' }] = await readStamp(context.db, { species });
+  const lists = listsBySpecies.get(all) ?? new Map<string, Kept>();
+  listsBySpecies.set(all, lists);
+  const kept = lists.get(species);
+  if (kept?.stamp === stamp) return kept.list;
+  const list = readWatersWith(context.db, all, species).catch((error: unknown) => {
+    lists.delete(species);
     throw error;
-  }));
+  });
+  lists.set(species, { stamp, list });
+  return list;
 }

@@ -1,6 +1,6 @@
-import type { Position } from '@petri/contract/geo';
 import type { Area, Pin } from '@petri/contract/map';
 import type { WaterType } from '@petri/contract/water';
+import { inArea } from '../catalogue/heldWaters';
 import { pinsAt, type MapWater } from './clustering';
 
 interface View extends Area {
@@ -14,23 +14,23 @@ const lastOverviewZoom = 7;
 /** They go with their list when it is read again. */
 const overviews = new WeakMap<MapWater[], Map<string, Pin[] | null>>();
 
+const ofType = (waters: MapWater[], type?: WaterType): MapWater[] =>
+  type ? waters.filter((water) => water.type === type) : waters;
+
 function overview(waters: MapWater[], zoom: number, type?: WaterType): Pin[] | null {
   const kept = overviews.get(waters) ?? new Map<string, Pin[] | null>();
   overviews.set(waters, kept);
   const key = `${zoom} ${type}`;
   if (!kept.has(key))
-    kept.set(key, pinsAt(type ? waters.filter((water) => water.type === type) : waters, zoom));
+    kept.set(key, pinsAt(ofType(waters, type), zoom)?.sort((a, b) => a.lat - b.lat) ?? null);
   return kept.get(key) ?? null;
 }
 
-/** A crowded view is clustered as if from farther away, until its answer is small. */
-export function pinsInView(waters: MapWater[], { south, west, north, east, zoom, type }: View): Pin[] {
-  const inView = ({ lat, lng }: Position): boolean =>
-    lat >= south && lat <= north && lng >= west && lng <= east;
-  const shown = (water: MapWater): boolean => inView(water) && (!type || water.type === type);
+/** Takes waters from south to north. A crowded view is clustered as if from farther away, until its answer is small. */
+export function pinsInView(waters: MapWater[], { zoom, type, ...area }: View): Pin[] {
   for (let level = zoom; level >= 0; level--) {
-    const all = level <= lastOverviewZoom ? overview(waters, level, type)?.filter(inView) : undefined;
-    const pins = all ?? pinsAt(waters.filter(shown), level);
+    const all = level <= lastOverviewZoom ? overview(waters, level, type) : undefined;
+    const pins = all ? inArea(all, area) : pinsAt(ofType(inArea(waters, area), type), level);
     if (pins && pins.length <= most.pins && Buffer.byteLength(JSON.stringify(pins)) <= most.bytes)
       return pins;
   }

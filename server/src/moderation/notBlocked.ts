@@ -1,9 +1,11 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-/** True unless one of the two users blocks the other. A deleted (null) author is blocked by nobody. */
+/**
+ * True unless one of the two users blocks the other. A deleted (null) author is blocked by nobody.
+ * The viewer's blocks are read once a statement, not once a row.
+ */
 export function notBlocked(viewerId: string | SQLWrapper, authorId: string | SQLWrapper): SQL {
-  return sql`not exists (
-    select from blocks
-    where (blocks.blocker_id = ${viewerId} and blocks.blocked_id = ${authorId})
-       or (blocks.blocked_id = ${viewerId} and blocks.blocker_id = ${authorId}))`;
+  return sql`((${authorId} = any (array(
+    select blocked_id from blocks where blocker_id = ${viewerId}
+    union all select blocker_id from blocks where blocked_id = ${viewerId}))) is not true)`;
 }

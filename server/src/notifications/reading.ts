@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@petri/contract/fields';
 import type { Notification } from '@petri/contract/notifications';
-import { and, desc, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { authorColumns } from '../accounts/profiles';
 import { users } from '../accounts/tables';
 import { catches } from '../catches/tables';
@@ -10,8 +10,10 @@ import { clubs } from '../clubs/tables';
 import { forumPosts, forumThreads } from '../forum/tables';
 import { isOpeningPost, threadVisibleTo } from '../forum/visibility';
 import { notBlocked } from '../moderation/notBlocked';
+import { isoTime } from '../platform/database/columns';
 import type { Database } from '../platform/database/database';
-import { beyond, placeOf, toPage } from '../platform/database/paging';
+import { beyond, readPage } from '../platform/database/paging';
+import { prepared } from '../platform/database/prepared';
 import { orNotFound } from '../platform/errors';
 import { comments, likes } from '../social/tables';
 import { notifications } from './tables';
@@ -22,66 +24,80 @@ const unreadCap = 100;
 const stillShown = (table: typeof comments | typeof forumPosts | typeof chatMessages): SQL =>
   sql`exists (select from ${table} where ${table.id} = ${sourceId} and ${table.status} = 'visible')`;
 
-const species = sql`select ${catches.species} from ${catches}
-  where ${catches.id} = ${refId} and ${catchVisibleTo(userId)}`;
-
 /** What a notification is about, or null when its cause is gone or its recipient may not see it now. */
-const topic = sql<string>`(case ${notifications.type}
-  when 'catch' then (${species})
-  when 'like' then (${species}
-    and exists (select from ${likes} where ${likes.catchId} = ${refId} and ${likes.userId} = ${actorId}))
-  when 'comment' then (${species} and ${stillShown(comments)})
-  when 'reply' then (
-    select ${forumThreads.title} from ${forumThreads} join ${forumPosts} on ${isOpeningPost}
-    where ${forumThreads.id} = ${refId} and ${threadVisibleTo(userId)} and ${stillShown(forumPosts)})
-  when 'mention' then (
-    select ${clubs.name} from ${clubs} join users member on member.club_id = ${clubs.id}
-    where ${clubs.id} = ${refId} and member.id = ${userId} and ${stillShown(chatMessages)})
-  end)`;
-
-/** The one rule for pushing, listing and counting. */
-export const stands = sql`(${isNotNull(topic)} and ${notBlocked(userId, actorId)})`;
-
-async function readNotifications(
-  db: Database,
-  where: SQL | undefined,
-  limit: number,
-): Promise<Notification[]> {
-  const rows = await db
-    .select({ ...getTableColumns(notifications), actor: authorColumns, topic })
-    .from(notifications)
-    .innerJoin(users, eq(users.id, actorId))
-    .where(and(where, stands))
-    .orderBy(desc(notifications.createdAt), desc(notifications.id))
-    .limit(limit);
-  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+function topicFor(recipient: SQLWrapper): SQL<string> {
+  return sql`(case when ${notBlocked(recipient, actorId)} then case ${notifications.type}
+    when 'reply' then (
+      select ${forumThreads.title} from ${forumThreads} join ${forumPosts} on ${isOpeningPost}
+      where ${forumThreads.id} = ${refId} and ${threadVisibleTo(recipient)} and ${stillShown(forumPosts)})
+    when 'mention' then (
+      select ${clubs.name} from ${clubs} join users member on member.club_id = ${clubs.id}
+      where ${clubs.id} = ${refId} and member.id = ${recipient} and ${stillShown(chatMessages)})
+    else (
+      select ${catches.species} from ${catches}
+      where ${catches.id} = ${refId} and ${catchVisibleTo(recipient)} and case ${notifications.type}
+        when 'like' then exists (select from ${likes} where ${likes.catchId} = ${refId} and ${likes.userId} = ${actorId})
+        when 'comment' then ${stillShown(comments)}
+        else true end)
+    end end)`;
 }
 
-export async function notificationsOf(
+/** The one rule for pushing, listing and counting. */
+export const stands = isNotNull(topicFor(userId));
+
+const viewer = sql.placeholder('viewerId');
+const topic = sql<string>`about.topic`;
+// The offset keeps the planner from working the topic out twice, for the filter and for the answer.
+const about = sql`lateral (select ${topicFor(viewer)} as topic offset 0) about`;
+
+const notificationsWhere = (name: string, where: SQL) =>
+  prepared(name, (db) =>
+    db
+      .select({
+        ...getTableColumns(notifications),
+        actor: authorColumns,
+        topic,
+        createdAt: isoTime(notifications.createdAt),
+      })
+      .from(notifications)
+      .innerJoin(about, isNotNull(topic))
+      .innerJoin(users, eq(users.id, actorId))
+      .where(and(eq(userId, viewer), where))
+      .orderBy(desc(notifications.createdAt), desc(notifications.id))
+      .limit(sql.placeholder('limit')),
+  );
+
+const readList = notificationsWhere(
+  'notifications',
+  beyond(notifications.createdAt, notifications.id, 'newest'),
+);
+const readOne = notificationsWhere('notification_by_id', eq(notifications.id, sql.placeholder('id')));
+
+export function notificationsOf(
   db: Database,
   viewerId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Notification>> {
-  const where = and(
-    eq(userId, viewerId),
-    beyond(notifications.createdAt, notifications.id, 'newest', placeOf(cursor)),
-  );
-  return toPage(await readNotifications(db, where, limit + 1), limit, (item) => item.createdAt);
+  return readPage(page, 'createdAt', (place) => readList(db, { ...place, viewerId }));
 }
 
 export async function loadNotification(db: Database, viewerId: string, id: string): Promise<Notification> {
-  return orNotFound((await readNotifications(db, and(eq(userId, viewerId), eq(notifications.id, id)), 1))[0]);
+  return orNotFound((await readOne(db, { viewerId, id, limit: 1 }))[0]);
 }
 
-export function unreadOf(viewerId: string): SQL {
+export function unreadOf(viewerId: string | SQLWrapper): SQL {
   return sql`${userId} = ${viewerId} and not ${notifications.read}`;
 }
 
-export async function unreadCount(db: Database, viewerId: string): Promise<number> {
-  const unread = await db
+const readUnread = prepared('unread_notifications', (db) =>
+  db
     .select({ id: notifications.id })
     .from(notifications)
-    .where(and(unreadOf(viewerId), stands))
-    .limit(unreadCap);
-  return unread.length;
+    .innerJoin(about, isNotNull(topic))
+    .where(unreadOf(viewer))
+    .limit(unreadCap),
+);
+
+export async function unreadCount(db: Database, viewerId: string): Promise<number> {
+  return (await readUnread(db, { viewerId })).length;
 }

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@petri/contract/fields';
 import type { CatchComment } from '@petri/contract/social';
-import { and, desc, eq, getTableColumns, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { authorColumns } from '../accounts/profiles';
 import { idOrGuest, type Viewer } from '../accounts/sessions';
@@ -9,38 +9,49 @@ import { maySeeCatch } from '../catches/visibility';
 import { notBlocked } from '../moderation/notBlocked';
 import { queueNotification } from '../notifications/causes';
 import type { AppContext } from '../platform/context';
-import type { Database } from '../platform/database/database';
-import { beyond, placeOf, toPage } from '../platform/database/paging';
+import { isoTime } from '../platform/database/columns';
+import { beyond, readPage } from '../platform/database/paging';
+import { prepared } from '../platform/database/prepared';
 import { notFound, orNotFound } from '../platform/errors';
 import { holdVisibleCatch } from './holding';
 import { comments } from './tables';
 
-async function readComments(db: Database, where: SQL | undefined, limit: number): Promise<CatchComment[]> {
-  const rows = await db
-    .select({ ...getTableColumns(comments), author: authorColumns })
-    .from(comments)
-    .leftJoin(users, eq(users.id, comments.authorId))
-    .where(where)
-    .orderBy(desc(comments.createdAt), desc(comments.id))
-    .limit(limit);
-  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
-}
+const viewerId = sql.placeholder('viewerId');
+
+const commentsWhere = (name: string, where: SQL | undefined) =>
+  prepared(name, (db) =>
+    db
+      .select({ ...getTableColumns(comments), author: authorColumns, createdAt: isoTime(comments.createdAt) })
+      .from(comments)
+      .leftJoin(users, eq(users.id, comments.authorId))
+      .where(and(eq(comments.catchId, sql.placeholder('catchId')), where))
+      .orderBy(desc(comments.createdAt), desc(comments.id))
+      .limit(sql.placeholder('limit')),
+  );
+
+const readOwn = commentsWhere(
+  'own_comment',
+  and(eq(comments.id, sql.placeholder('id')), eq(comments.authorId, viewerId)),
+);
+const readShown = commentsWhere(
+  'comments_of_catch',
+  and(
+    or(eq(comments.status, 'visible'), eq(comments.authorId, viewerId)),
+    notBlocked(viewerId, comments.authorId),
+    beyond(comments.createdAt, comments.id, 'newest'),
+  ),
+);
 
 export async function loadComments(
   context: AppContext,
   catchId: string,
   viewer: Viewer | null,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<CatchComment>> {
   if (!(await maySeeCatch(context, catchId, viewer))) throw notFound();
-  const viewerId = idOrGuest(viewer);
-  const shown = and(
-    eq(comments.catchId, catchId),
-    or(eq(comments.status, 'visible'), eq(comments.authorId, viewerId)),
-    notBlocked(viewerId, comments.authorId),
-    beyond(comments.createdAt, comments.id, 'newest', placeOf(cursor)),
+  return readPage(page, 'createdAt', (place) =>
+    readShown(context.db, { ...place, catchId, viewerId: idOrGuest(viewer) }),
   );
-  return toPage(await readComments(context.db, shown, limit + 1), limit, (item) => item.createdAt);
 }
 
 export function storeComment(
@@ -57,8 +68,7 @@ export function storeComment(
       .onConflictDoNothing()
       .returning({ id: comments.id });
     if (added.length > 0) await queueNotification(tx, { type: 'comment', commentId: id });
-    const own = and(eq(comments.id, id), eq(comments.catchId, catchId), eq(comments.authorId, authorId));
-    return orNotFound((await readComments(tx, own, 1))[0]);
+    return orNotFound((await readOwn(tx, { id, catchId, viewerId: authorId, limit: 1 }))[0]);
   });
 }
 

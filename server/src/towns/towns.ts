@@ -1,5 +1,6 @@
 import { foldText } from '@petri/contract/folding';
 import { kilometresBetween, type Position } from '@petri/contract/geo';
+import { firstPassing } from '../platform/sortedLists';
 import geonames from './geonames.json';
 import { PositionGrid } from './positionGrid';
 import { states } from './states';
@@ -42,16 +43,7 @@ const abroadGrid = new PositionGrid(
   }),
 );
 
-/** The index of the first town whose folded name is not before `folded`. */
-function firstFrom(folded: string): number {
-  let [low, high] = [0, townsByName.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((townsByName[middle]?.folded ?? '') < folded) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+const firstFrom = (start: string): number => firstPassing(townsByName, ({ folded }) => folded >= start);
 
 /** Towns whose name starts with the text. Whole words come first ("Frankfurt"), then larger towns. */
 export function searchTowns(typed: string, limit: number): Town[] {

@@ -4,43 +4,57 @@ import {
   listWaterPhotos,
   mostPicturesEach,
 } from '@petri/contract/waterPage';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { idOrGuest } from '../accounts/sessions';
 import type { PhotoAccess } from '../media/access';
 import { attachPhotos, deletePhotos } from '../media/attachments';
 import type { AppContext } from '../platform/context';
-import { beyond, placeOf, toPage } from '../platform/database/paging';
+import { beyond, readPage } from '../platform/database/paging';
+import { prepared } from '../platform/database/prepared';
 import { ApiError, orNotFound } from '../platform/errors';
 import type { Router } from '../platform/http/router';
-import { shownTo, toContribution } from './contributions';
+import { shownToViewer, toContribution } from './contributions';
 import { waterById } from './reading';
 import { waterPhotos } from './tables';
 
+const isShown = shownToViewer(waterPhotos.uploaderId, waterPhotos.status);
+
+const readShown = prepared('shown_picture', (db) =>
+  db
+    .select({ id: waterPhotos.id })
+    .from(waterPhotos)
+    .where(and(eq(waterPhotos.id, sql.placeholder('id')), isShown)),
+);
+
+const readAtWater = prepared('pictures_of_water', (db) =>
+  db
+    .select()
+    .from(waterPhotos)
+    .where(
+      and(
+        eq(waterPhotos.waterId, sql.placeholder('waterId')),
+        isShown,
+        beyond(waterPhotos.createdAt, waterPhotos.id, 'newest'),
+      ),
+    )
+    .orderBy(desc(waterPhotos.createdAt), desc(waterPhotos.id))
+    .limit(sql.placeholder('limit')),
+);
+
 export const maySeePicture: PhotoAccess = async ({ db }, { purpose, refId }, viewer) =>
-  purpose === 'water' &&
-  (await db.$count(
-    waterPhotos,
-    and(eq(waterPhotos.id, refId), shownTo(viewer, waterPhotos.uploaderId, waterPhotos.status)),
-  )) > 0;
+  purpose === 'water' && (await readShown(db, { id: refId, viewerId: idOrGuest(viewer) })).length > 0;
 
 export function pictureRoutes(router: Router, context: AppContext): void {
   const { db } = context;
 
-  router.handle(listWaterPhotos, async ({ params, query, viewer }) => {
-    const rows = await db
-      .select()
-      .from(waterPhotos)
-      .where(
-        and(
-          eq(waterPhotos.waterId, params.id),
-          shownTo(viewer, waterPhotos.uploaderId, waterPhotos.status),
-          beyond(waterPhotos.createdAt, waterPhotos.id, 'newest', placeOf(query.cursor)),
-        ),
-      )
-      .orderBy(desc(waterPhotos.createdAt), desc(waterPhotos.id))
-      .limit(query.limit + 1);
-    return toPage(rows.map(toContribution), query.limit, (item) => item.createdAt);
-  });
+  router.handle(listWaterPhotos, ({ params, query, viewer }) =>
+    readPage(query, 'createdAt', async (place) =>
+      (await readAtWater(db, { ...place, waterId: params.id, viewerId: idOrGuest(viewer) })).map(
+        toContribution,
+      ),
+    ),
+  );
 
   router.handle(addWaterPhoto, ({ params, body: { key }, viewer }) =>
     db.transaction(async (tx) => {

@@ -1,44 +1,57 @@
 import { deleteReview, getOwnReview, listReviews, saveReview, type Review } from '@petri/contract/waterPage';
-import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { authorColumns } from '../accounts/profiles';
+import { idOrGuest } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import type { AppContext } from '../platform/context';
-import { beyond, placeOf, toPage } from '../platform/database/paging';
+import { beyond, readPage } from '../platform/database/paging';
+import { prepared } from '../platform/database/prepared';
 import { orNotFound } from '../platform/errors';
 import type { Router } from '../platform/http/router';
-import { shownTo, toContribution } from './contributions';
+import { shownToViewer, toContribution } from './contributions';
 import { waterById } from './reading';
 import { reviews } from './tables';
 
-const writtenBy = (authorId: string, waterId: string): SQL | undefined =>
+const writtenBy = (authorId: string | Placeholder, waterId: string | Placeholder): SQL | undefined =>
   and(eq(reviews.authorId, authorId), eq(reviews.waterId, waterId));
 
-export function reviewRoutes(router: Router, context: AppContext): void {
-  const { db } = context;
-
-  async function read(where: SQL | undefined, limit: number): Promise<Review[]> {
-    const rows = await db
-      .select({
-        ...getTableColumns(reviews),
-        author: { id: users.id, displayName: users.displayName, avatarKey: users.avatarKey },
-      })
+const reviewsWhere = (name: string, where: SQL | undefined) =>
+  prepared(name, (db) =>
+    db
+      .select({ ...getTableColumns(reviews), author: authorColumns })
       .from(reviews)
       .innerJoin(users, eq(users.id, reviews.authorId))
       .where(where)
       .orderBy(desc(reviews.createdAt), desc(reviews.id))
-      .limit(limit);
-    return rows.map(toContribution);
-  }
-  const readOwn = async (authorId: string, waterId: string): Promise<Review | null> =>
-    (await read(writtenBy(authorId, waterId), 1))[0] ?? null;
+      .limit(sql.placeholder('limit')),
+  );
 
-  router.handle(listReviews, async ({ params, query, viewer }) => {
-    const where = and(
-      eq(reviews.waterId, params.id),
-      shownTo(viewer, reviews.authorId, reviews.status),
-      beyond(reviews.createdAt, reviews.id, 'newest', placeOf(query.cursor)),
-    );
-    return toPage(await read(where, query.limit + 1), query.limit, (item) => item.createdAt);
-  });
+const readOne = reviewsWhere(
+  'own_review',
+  writtenBy(sql.placeholder('authorId'), sql.placeholder('waterId')),
+);
+const readAtWater = reviewsWhere(
+  'reviews_of_water',
+  and(
+    eq(reviews.waterId, sql.placeholder('waterId')),
+    shownToViewer(reviews.authorId, reviews.status),
+    beyond(reviews.createdAt, reviews.id, 'newest'),
+  ),
+);
+
+export function reviewRoutes(router: Router, context: AppContext): void {
+  const { db } = context;
+
+  const readOwn = async (authorId: string, waterId: string): Promise<Review | null> =>
+    (await readOne(db, { authorId, waterId, limit: 1 })).map(toContribution)[0] ?? null;
+
+  router.handle(listReviews, ({ params, query, viewer }) =>
+    readPage(query, 'createdAt', async (place) =>
+      (await readAtWater(db, { ...place, waterId: params.id, viewerId: idOrGuest(viewer) })).map(
+        toContribution,
+      ),
+    ),
+  );
 
   router.handle(getOwnReview, async ({ params, viewer }) => ({
     review: await readOwn(viewer.id, params.id),

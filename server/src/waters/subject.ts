@@ -13,11 +13,11 @@ import { ApiError } from '../platform/errors';
 import type { Subject } from '../platform/subject';
 import { maySeePicture, pictureRoutes } from './pictures';
 import { previewsOf } from './previews';
-import { speciesAt, toWater, waterById } from './reading';
+import { speciesAt, waterById, watersSavedBy } from './reading';
 import { reviewRoutes } from './reviews';
 import { addWaterSamples } from './samples';
 import { findWaters } from './search';
-import { savedWaters, waters } from './tables';
+import { savedWaters } from './tables';
 
 export const watersSubject: Subject = {
   routes(router, context) {
@@ -26,10 +26,10 @@ export const watersSubject: Subject = {
     pictureRoutes(router, context);
 
     router.handle(searchWaters, async ({ query }) => ({
-      items: await findWaters(db, query),
+      items: await findWaters(context, query),
       nextCursor: null,
     }));
-    router.handle(getWater, async ({ params }) => toWater(await waterById(db, params.id)));
+    router.handle(getWater, ({ params }) => waterById(db, params.id));
     router.handle(listWaterPreviews, async ({ query, viewer }) => ({
       items: await previewsOf(db, query.ids, viewer),
       nextCursor: null,
@@ -39,15 +39,10 @@ export const watersSubject: Subject = {
       nextCursor: null,
     }));
 
-    router.handle(listSavedWaters, async ({ viewer }) => {
-      const rows = await db
-        .select({ water: waters })
-        .from(savedWaters)
-        .innerJoin(waters, eq(waters.id, savedWaters.waterId))
-        .where(eq(savedWaters.userId, viewer.id))
-        .orderBy(savedWaters.createdAt, savedWaters.waterId);
-      return { items: rows.map(({ water }) => toWater(water)), nextCursor: null };
-    });
+    router.handle(listSavedWaters, async ({ viewer }) => ({
+      items: await watersSavedBy(db, viewer.id),
+      nextCursor: null,
+    }));
 
     router.handle(saveWater, async ({ viewer, params }) => {
       const { id: waterId } = await waterById(db, params.id);

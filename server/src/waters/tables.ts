@@ -31,11 +31,7 @@ export const waters = pgTable(
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
   },
-  (table) => [
-    index().on(table.folded),
-    index().on(table.lat, table.lng),
-    index('waters_folded_trigrams').using('gin', table.folded.op('gin_trgm_ops')),
-  ],
+  (table) => [index().on(table.folded), index().on(table.lat, table.lng)],
 );
 
 const waterId = () =>
@@ -81,3 +77,19 @@ export const waterPhotos = pgTable(
   },
   (table) => [index().on(table.waterId, table.createdAt, table.id), index().on(table.uploaderId)],
 );
+
+/** How many public catches of a species a water has. Written only by the database. */
+export const waterSpecies = pgTable(
+  'water_species',
+  { waterId: uuid().notNull(), species: text().notNull(), count: integer().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.waterId, table.species] }),
+    index().on(table.species, table.waterId),
+  ],
+);
+
+/** The database gives a species a new stamp whenever it gains or loses a water. */
+export const speciesStamps = pgTable('species_stamps', {
+  species: text().primaryKey(),
+  stamp: uuid().notNull().defaultRandom(),
+});

@@ -36,6 +36,19 @@ export function toPage<Item extends { id: string }>(
   return { items, nextCursor: last ? `${Date.parse(timeOf(last))}_${last.id}` : null };
 }
 
+/** What a prepared statement of a list takes: the placeholders of `beyond`, and `limit`. */
+export type PageValues = Place & { limit: number };
+
+/** Reads one page of a list that is ordered by the time in `field`, and by id. */
+export async function readPage<Field extends string, Item extends { id: string } & Record<Field, string>>(
+  { cursor, limit }: PageQuery,
+  field: Field,
+  read: (values: PageValues) => Promise<Item[]>,
+  order: 'newest' | 'oldest' = 'newest',
+): Promise<Page<Item>> {
+  return toPage(await read({ ...placeOf(cursor, order), limit: limit + 1 }), limit, (item) => item[field]);
+}
+
 /** A page of a search, which has no stable order to resume from. It ends after the best 500. */
 export async function rankedPage<Item>(
   { cursor = '0', limit }: PageQuery,
