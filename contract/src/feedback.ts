@@ -1,8 +1,15 @@
 import * as z from 'zod';
 import { pageOf, pageQuery, ref, text, time } from './fields';
-import { mediaKey } from './media';
+import { mediaKey, uploadMedia } from './media';
 import { author } from './profile';
 import { defineRoute } from './route';
+
+export const uploadScreenshot = defineRoute({
+  ...uploadMedia,
+  path: '/feedback/screenshot',
+  summary: 'Upload a screenshot for feedback as the multipart field "file", also during a ban',
+  allowBanned: true,
+});
 
 export const sendFeedback = defineRoute({
   method: 'POST',

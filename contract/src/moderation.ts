@@ -58,7 +58,9 @@ const moderationCase = target.extend({
       text: z.string(),
       photoKeys: z.array(z.string()),
       status: z.string(),
+      hiddenReason: z.string().nullable(),
       threadId: ref.nullable(),
+      threadLocked: z.boolean(),
       author: author.extend({ bannedUntil: time.nullable() }).nullable(),
     })
     .nullable(),
@@ -97,6 +99,18 @@ export const banAngler = defineRoute({
   access: 'moderator',
   params: idParams,
   body: z.object({ until: timeInput, reason }),
+});
+
+const ban = author.extend({ until: time, reason: z.string().nullable() });
+export type Ban = z.infer<typeof ban>;
+
+export const listBans = defineRoute({
+  method: 'GET',
+  path: '/moderation/bans',
+  summary: 'The anglers who are banned now, the first to return first',
+  access: 'moderator',
+  query: pageQuery,
+  response: pageOf(ban),
 });
 
 export const liftBan = defineRoute({

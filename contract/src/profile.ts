@@ -30,5 +30,7 @@ export const profile = publicProfile.extend({
   role: z.enum(roles),
   bannedUntil: time.nullable(),
   banReason: z.string().nullable(),
+  /** Why a moderator removed the name and picture, until a new name is chosen. */
+  profileResetReason: z.string().nullish(),
 });
 export type Profile = z.infer<typeof profile>;

@@ -6,6 +6,10 @@ export const useReportText = defineTexts('reports', {
     why: 'What is wrong with it?',
     send: 'Send report',
     sent: 'Thank you. A moderator will look at it.',
+    anonymous: 'Moderators read this. The author is not told who reported it.',
+    banned: 'You are banned until {{until}} and can only read. Reason: {{reason}}',
+    profileReset:
+      'A moderator has removed your name and picture. Please choose a new name. Reason: {{reason}}',
     block: 'Block',
     blockQuestion: 'Block this angler?',
     blockHint:
@@ -21,6 +25,10 @@ export const useReportText = defineTexts('reports', {
     why: 'Was stimmt damit nicht?',
     send: 'Meldung senden',
     sent: 'Danke. Die Moderation sieht es sich an.',
+    anonymous: 'Das liest die Moderation. Der Verfasser erfährt nicht, wer gemeldet hat.',
+    banned: 'Du bist bis {{until}} gesperrt und kannst nur lesen. Grund: {{reason}}',
+    profileReset:
+      'Die Moderation hat deinen Namen und dein Bild entfernt. Bitte wähle einen neuen Namen. Grund: {{reason}}',
     block: 'Blockieren',
     blockQuestion: 'Diesen Angler blockieren?',
     blockHint:

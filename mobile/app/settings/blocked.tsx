@@ -1,8 +1,7 @@
 import { mdiCancel } from '@mdi/js';
 import { listBlocked, unblockAngler } from '@petri/contract/moderation';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { DecisionButton } from '@/components/moderation/DecisionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
@@ -13,17 +12,12 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { usePagedQuery } from '@/hooks/paging';
 import { useReportText } from '@/locales/reports';
 import { api } from '@/services/api';
-import { queryClient } from '@/services/queryClient';
 
 function BlockedList(): ReactElement {
   const t = useReportText();
   const query = usePagedQuery(['moderation', 'blocked'], (cursor, signal) =>
     api(listBlocked, { query: { cursor } }, { signal }),
   );
-  const unblock = useMutation({
-    mutationFn: (id: string) => api(unblockAngler, { params: { id } }),
-    onSuccess: () => queryClient.invalidateQueries(),
-  });
   return (
     <PagedList
       query={query}
@@ -33,11 +27,10 @@ function BlockedList(): ReactElement {
           <ListRow
             title={item.displayName}
             right={
-              <Button
-                compact
-                variant="secondary"
+              <DecisionButton
+                key={item.id}
                 label={t('unblock')}
-                onPress={() => unblock.mutate(item.id)}
+                send={() => api(unblockAngler, { params: { id: item.id } })}
               />
             }
           />

@@ -3,6 +3,7 @@ import { createReport, type Target } from '@petri/contract/moderation';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useRequireAccount } from '@/hooks/account';
 import { useReportText } from '@/locales/reports';
 import { api } from '@/services/api';
@@ -30,6 +31,9 @@ export function ReportButton({ targetType, targetId }: Target): ReactElement {
         onPress={() => requireAccount(() => setTarget({ targetType, targetId }))}
       />
       <Sheet open={target !== undefined} onClose={() => setTarget(undefined)} title={t('report')}>
+        <Text variant="small" color="muted">
+          {t('anonymous')}
+        </Text>
         <ReasonForm label={t('why')} submitLabel={t('send')} onSubmit={send} />
       </Sheet>
     </>

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { mdiDownloadOutline } from '@mdi/js';
 import { deleteAccount } from '@petri/contract/accounts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -19,7 +20,10 @@ export function DeleteAccountForm(): ReactElement {
   const t = useAccountText();
   const common = useCommonText();
   const profile = useProfile();
-  const form = useForm({ resolver: zodResolver(deleteAccount.body), defaultValues: { password: '' } });
+  const form = useForm({
+    resolver: zodResolver(deleteAccount.body),
+    defaultValues: profile?.hasPassword ? { password: '' } : {},
+  });
   const submit = form.handleSubmit(async (body) => {
     const question = { title: t('deleteQuestion'), confirmLabel: common('delete'), destructive: true };
     if (!profile || !(await confirm(question))) return;
@@ -36,15 +40,23 @@ export function DeleteAccountForm(): ReactElement {
   return (
     <>
       <Text>{t('deleteHint')}</Text>
-      {profile?.isPro && <Notice accent="amber" message={t('subscriptionHint')} />}
-      <FormField
-        control={form.control}
-        name="password"
-        label={t('password')}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
+      <Button
+        variant="secondary"
+        icon={mdiDownloadOutline}
+        label={t('ownData')}
+        onPress={() => router.push('/settings/data')}
       />
+      {profile?.isPro && <Notice accent="amber" message={t('subscriptionHint')} />}
+      {profile?.hasPassword && (
+        <FormField
+          control={form.control}
+          name="password"
+          label={t('password')}
+          secureTextEntry
+          autoCapitalize="none"
+          autoComplete="current-password"
+        />
+      )}
       <Notice accent="red" message={form.formState.errors.root?.message} />
       <Button variant="danger" label={t('delete')} loading={form.formState.isSubmitting} onPress={submit} />
     </>

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiClose, mdiImageOutline } from '@mdi/js';
-import { sendFeedback } from '@petri/contract/feedback';
+import { sendFeedback, uploadScreenshot } from '@petri/contract/feedback';
 import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import Constants from 'expo-constants';
+import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormField, showServerErrors } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
@@ -16,7 +17,8 @@ import { api } from '@/services/api';
 import { errorText } from '@/services/errorText';
 import { goBack } from '@/services/navigation';
 import type { CompressedPhoto } from '@/services/photos/photoTypes';
-import { photoProblemText, pickPhoto, uploadPhoto } from '@/services/photos/singlePhoto';
+import { sendPhoto } from '@/services/photos/sendPhoto';
+import { photoProblemText, pickPhoto } from '@/services/photos/singlePhoto';
 import { showToast } from '@/store/overlays';
 
 const rules = sendFeedback.body.pick({ text: true });
@@ -33,7 +35,7 @@ export function FeedbackForm(): ReactElement {
 
   const submit = form.handleSubmit(async ({ text }) => {
     try {
-      const screenshotKey = screenshot && (await uploadPhoto(screenshot));
+      const screenshotKey = screenshot && (await sendPhoto(api, screenshot.data, {}, uploadScreenshot));
       await api(sendFeedback, { body: { text, screenshotKey, device } });
       showToast(t('thanks'));
       goBack();
@@ -51,6 +53,14 @@ export function FeedbackForm(): ReactElement {
   return (
     <>
       <FormField control={form.control} name="text" label={t('feedbackText')} multiline />
+      {screenshot && (
+        <Image
+          source={screenshot.uri}
+          accessibilityLabel={t('screenshot')}
+          contentFit="contain"
+          style={styles.screenshot}
+        />
+      )}
       <Button
         variant="secondary"
         icon={screenshot ? mdiClose : mdiImageOutline}
@@ -65,3 +75,5 @@ export function FeedbackForm(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ screenshot: { height: 180 } });

@@ -30,8 +30,24 @@ export function PasswordForm(): ReactElement {
   const secret = { control: form.control, secureTextEntry: true, autoCapitalize: 'none' } as const;
   return (
     <>
-      <FormField {...secret} name="password" label={t('password')} autoComplete="current-password" />
-      <FormField {...secret} name="newPassword" label={t('newPassword')} autoComplete="new-password" />
+      <FormField
+        {...secret}
+        name="password"
+        label={t('password')}
+        autoComplete="current-password"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <FormField
+        {...secret}
+        name="newPassword"
+        label={t('newPassword')}
+        hint={t('newPasswordHint')}
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={() => void submit()}
+      />
       <Notice accent="red" message={form.formState.errors.root?.message} />
       <Button label={common('save')} loading={form.formState.isSubmitting} onPress={submit} />
     </>

@@ -1,3 +1,4 @@
+import type { uploadScreenshot } from '@petri/contract/feedback';
 import { uploadMedia } from '@petri/contract/media';
 import type { ApiClient } from '../apiClient';
 import type { PhotoData } from './photoTypes';
@@ -7,9 +8,10 @@ export async function sendPhoto(
   api: ApiClient,
   photo: PhotoData,
   options: { token?: string; signal?: AbortSignal } = {},
+  route: typeof uploadMedia | typeof uploadScreenshot = uploadMedia,
 ): Promise<string> {
   const form = new FormData();
   // React Native's FormData takes a file by its place, which the DOM's types do not know.
   form.append('file', photo as Blob);
-  return (await api(uploadMedia, {}, { ...options, form })).key;
+  return (await api(route, {}, { ...options, form })).key;
 }

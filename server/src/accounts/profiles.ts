@@ -54,5 +54,6 @@ export async function loadProfile(context: AppContext, id: string): Promise<Prof
     role: user.role,
     bannedUntil: user.bannedUntil?.toISOString() ?? null,
     banReason: user.banReason,
+    profileResetReason: user.profileResetReason,
   };
 }

@@ -28,7 +28,11 @@ export async function changeProfile(
   { displayName, avatarKey, homeTownId }: ParsedInput<typeof editProfile>['body'],
 ): Promise<void> {
   const changes: Columns = {
-    ...(displayName !== undefined && { displayName, foldedName: foldText(displayName) }),
+    ...(displayName !== undefined && {
+      displayName,
+      foldedName: foldText(displayName),
+      profileResetReason: null,
+    }),
     ...(avatarKey !== undefined && { avatarKey }),
     ...(homeTownId !== undefined && homeColumns(homeTownId)),
   };

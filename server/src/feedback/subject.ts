@@ -1,19 +1,26 @@
 import { hourMs } from '@petri/contract/berlinTime';
-import { listFeedback, sendFeedback } from '@petri/contract/feedback';
+import { listFeedback, sendFeedback, uploadScreenshot } from '@petri/contract/feedback';
 import { desc, eq, getTableColumns } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { authorColumns } from '../accounts/profiles';
 import { users } from '../accounts/tables';
 import { attachPhotos } from '../media/attachments';
+import { storeUpload } from '../media/upload';
 import { beyond, placeOf, toPage } from '../platform/database/paging';
 import { spend, type RateLimit } from '../platform/rateLimit';
 import type { Subject } from '../platform/subject';
 import { feedback } from './tables';
 
 const feedbackPerUser: RateLimit = { name: 'feedback', max: 30, windowMs: hourMs };
+const screenshotsPerUser: RateLimit = { ...feedbackPerUser, name: 'screenshots' };
 
 export const feedbackSubject: Subject = {
   routes(router, context) {
+    router.handle(uploadScreenshot, async ({ viewer, request }) => {
+      await spend(context, screenshotsPerUser, viewer.id);
+      return { key: await storeUpload(context, viewer.id, request) };
+    });
+
     router.handle(sendFeedback, async ({ body, viewer }) => {
       await spend(context, feedbackPerUser, viewer.id);
       const id = randomUUID();

@@ -7,6 +7,7 @@ import type { AppContext } from '../platform/context';
 import { beyond, placeOf, toPage } from '../platform/database/paging';
 import { invalidField, notFound } from '../platform/errors';
 import type { Router } from '../platform/http/router';
+import { reloadChatsOf } from './outdatedChats';
 import { blocks } from './tables';
 
 const following = (followerId: string, followeeId: string) =>
@@ -21,16 +22,24 @@ export function blockingRoutes(router: Router, { db, now }: AppContext): void {
       });
     if ((await db.$count(users, eq(users.id, id))) === 0) throw notFound();
     await db.transaction(async (tx) => {
-      await tx
+      const added = await tx
         .insert(blocks)
         .values({ blockerId: viewer.id, blockedId: id, createdAt: now() })
-        .onConflictDoNothing();
+        .onConflictDoNothing()
+        .returning();
       await tx.delete(follows).where(or(following(viewer.id, id), following(id, viewer.id)));
+      if (added.length > 0) await reloadChatsOf(tx, [viewer.id, id]);
     });
   });
 
-  router.handle(unblockAngler, ({ params, viewer }) =>
-    db.delete(blocks).where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, params.id))),
+  router.handle(unblockAngler, ({ params: { id }, viewer }) =>
+    db.transaction(async (tx) => {
+      const lifted = await tx
+        .delete(blocks)
+        .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, id)))
+        .returning();
+      if (lifted.length > 0) await reloadChatsOf(tx, [viewer.id, id]);
+    }),
   );
 
   router.handle(listBlocked, async ({ query, viewer }) => {

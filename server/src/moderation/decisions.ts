@@ -1,20 +1,15 @@
 import { foldText } from '@petri/contract/folding';
-import {
-  banAngler,
-  hideContent,
-  liftBan,
-  listCases,
-  restoreContent,
-  type Target,
-} from '@petri/contract/moderation';
+import { hideContent, listCases, restoreContent, type Target } from '@petri/contract/moderation';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { chatMessages } from '../chat/tables';
 import { deletePhotos } from '../media/attachments';
 import type { AppContext } from '../platform/context';
 import type { Database } from '../platform/database/database';
 import { beyond, placeOf, toPage } from '../platform/database/paging';
-import { invalidField, orNotFound } from '../platform/errors';
-import type { Router } from '../platform/http/router';
+import { orNotFound } from '../platform/errors';
+import { languageOf, type Router } from '../platform/http/router';
+import { reloadChatsWith } from './outdatedChats';
 import { reportsOn } from './reporting';
 import { reports } from './tables';
 import { readContent, setHidden } from './targets';
@@ -34,16 +29,17 @@ async function closeReports(tx: Database, target: Target, state: 'actioned' | 'd
   orNotFound(closed[0]);
 }
 
-async function resetProfile(tx: Database, id: string): Promise<void> {
+async function resetProfile(tx: Database, id: string, profileResetReason: string): Promise<void> {
   await tx
     .update(users)
-    .set({ displayName: neutralName, foldedName: foldText(neutralName), avatarKey: null })
+    .set({ displayName: neutralName, foldedName: foldText(neutralName), avatarKey: null, profileResetReason })
     .where(eq(users.id, id));
   await deletePhotos(tx, { purpose: 'avatar', refId: id });
+  await reloadChatsWith(tx, eq(chatMessages.senderId, id));
 }
 
-export function decisionRoutes(router: Router, { db, now }: AppContext): void {
-  router.handle(listCases, async ({ query }) => {
+export function decisionRoutes(router: Router, { db }: AppContext): void {
+  router.handle(listCases, async ({ query, request }) => {
     // The newest report on a target stands for its case.
     const rows = await db
       .select({
@@ -70,7 +66,7 @@ export function decisionRoutes(router: Router, { db, now }: AppContext): void {
       rows.map(async (row) => ({
         ...row,
         createdAt: row.createdAt.toISOString(),
-        content: await readContent(db, row),
+        content: await readContent(db, row, languageOf(request)),
       })),
     );
     return toPage(cases, query.limit, (item) => item.createdAt);
@@ -78,7 +74,7 @@ export function decisionRoutes(router: Router, { db, now }: AppContext): void {
 
   router.handle(hideContent, ({ body }) =>
     db.transaction(async (tx) => {
-      if (body.targetType === 'profile') await resetProfile(tx, body.targetId);
+      if (body.targetType === 'profile') await resetProfile(tx, body.targetId, body.reason);
       else await setHidden(tx, body, true, body.reason);
       await closeReports(tx, body, 'actioned');
     }),
@@ -90,29 +86,4 @@ export function decisionRoutes(router: Router, { db, now }: AppContext): void {
       await closeReports(tx, body, 'dismissed');
     }),
   );
-
-  async function setBan(id: string, bannedUntil: Date | null, banReason: string | null): Promise<void> {
-    const changed = await db
-      .update(users)
-      .set({ bannedUntil, banReason })
-      .where(eq(users.id, id))
-      .returning({ id: users.id });
-    orNotFound(changed[0]);
-  }
-
-  router.handle(banAngler, ({ params, body, viewer }) => {
-    const until = new Date(body.until);
-    if (until <= now())
-      throw invalidField('until', {
-        en: 'Choose a time in the future.',
-        de: 'Wähle einen Zeitpunkt in der Zukunft.',
-      });
-    if (params.id === viewer.id)
-      throw invalidField('id', {
-        en: 'You cannot ban yourself.',
-        de: 'Du kannst dich nicht selbst sperren.',
-      });
-    return setBan(params.id, until, body.reason);
-  });
-  router.handle(liftBan, ({ params }) => setBan(params.id, null, null));
 }

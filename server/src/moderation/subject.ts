@@ -4,6 +4,7 @@ import { users } from '../accounts/tables';
 import { userIdByEmail } from '../accounts/userByEmail';
 import { catches } from '../catches/tables';
 import type { Command, Subject } from '../platform/subject';
+import { banRoutes } from './bans';
 import { blockingRoutes } from './blocking';
 import { decisionRoutes } from './decisions';
 import { reportingRoutes } from './reporting';
@@ -27,6 +28,7 @@ export const moderationSubject: Subject = {
     reportingRoutes(router, context);
     blockingRoutes(router, context);
     decisionRoutes(router, context);
+    banRoutes(router, context);
   },
   commands: [
     roleCommand('moderator add', 'Make an account a moderator', 'moderator'),

@@ -1,18 +1,28 @@
+import type { Language } from '@petri/contract/language';
 import type { ModerationCase, Target, TargetType } from '@petri/contract/moderation';
-import { sql, type SQL } from 'drizzle-orm';
+import { termLabel, type VocabularyKind } from '@petri/contract/vocabulary';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../accounts/sessions';
 import { catchVisibleTo } from '../catches/visibility';
+import { chatMessages } from '../chat/tables';
 import type { Database } from '../platform/database/database';
+import { reloadChatsWith } from './outdatedChats';
+
+type Content = NonNullable<ModerationCase['content']>;
 
 /** How one kind of content is read, in terms of its table's columns. */
 interface Kind {
   table: string;
   authorId: SQL;
   text: SQL;
+  /** Pairs of vocabulary and key, whose labels go before the text. */
+  terms?: SQL;
   photoKeys?: SQL;
   threadId?: SQL;
   /** Who may see it, apart from its status. Without one, everybody. */
   seenBy?(viewer: Viewer): SQL;
+  /** What must follow a change of status, beyond the counters that triggers keep. */
+  afterChange?(tx: Database, id: string): Promise<unknown>;
 }
 
 const writing = { authorId: sql`author_id`, text: sql`text` };
@@ -22,7 +32,8 @@ const kinds: Record<TargetType, Kind> = {
   catch: {
     table: 'catches',
     authorId: sql`owner_id`,
-    text: sql`concat_ws(' · ', species, method, bait, notes)`,
+    text: sql`coalesce(notes, '')`,
+    terms: sql`array[['species', species], ['method', method], ['bait', bait]]`,
     photoKeys: sql`photo_keys`,
     seenBy: (viewer) => catchVisibleTo(viewer.id),
   },
@@ -44,6 +55,12 @@ const kinds: Record<TargetType, Kind> = {
     table: 'forum_posts',
     text: sql`concat_ws(' · ', (select title from forum_threads where forum_threads.id = forum_posts.id), text)`,
     threadId: sql`thread_id`,
+    // A hidden reply must not keep its thread at the top.
+    afterChange: (tx, id) =>
+      tx.execute(sql`
+        update forum_threads thread set last_post_at = coalesce(
+          (select max(created_at) from forum_posts where thread_id = thread.id and status = 'visible'), created_at)
+        where id = (select thread_id from forum_posts where id = ${id})`),
   },
   message: {
     table: 'chat_messages',
@@ -51,6 +68,7 @@ const kinds: Record<TargetType, Kind> = {
     text: sql`coalesce(text, '')`,
     photoKeys: photoIn(sql`photo_key`),
     seenBy: (viewer) => sql`club_id = ${viewer.clubId}`,
+    afterChange: (tx, id) => reloadChatsWith(tx, eq(chatMessages.id, id)),
   },
   profile: {
     table: 'users',
@@ -61,6 +79,8 @@ const kinds: Record<TargetType, Kind> = {
 };
 
 const statusOf = (type: TargetType): SQL => (type === 'profile' ? sql`'visible'` : sql`status`);
+const reasonOf = (type: TargetType): SQL =>
+  type === 'profile' ? sql`profile_reset_reason` : sql`hidden_reason`;
 
 /** Locks the row, so that simultaneous reports are counted one after the other. */
 export async function lockVisible(
@@ -79,16 +99,23 @@ export async function lockVisible(
 export async function readContent(
   db: Database,
   { targetType, targetId }: Target,
-): Promise<ModerationCase['content']> {
+  language: Language,
+): Promise<Content | null> {
   const kind = kinds[targetType];
-  const { rows } = await db.execute<NonNullable<ModerationCase['content']>>(sql`
+  const threadId = kind.threadId ?? sql`null::uuid`;
+  const { rows } = await db.execute<Content & { terms: [VocabularyKind, string | null][] }>(sql`
     select ${kind.text} as text, ${kind.photoKeys ?? sql`'{}'::text[]`} as "photoKeys",
-      ${statusOf(targetType)} as status, ${kind.threadId ?? sql`null`} as "threadId",
+      ${kind.terms ?? sql`'{}'::text[]`} as terms,
+      ${statusOf(targetType)} as status, ${reasonOf(targetType)} as "hiddenReason", ${threadId} as "threadId",
+      exists (select from forum_threads where id = ${threadId} and status = 'locked') as "threadLocked",
       (select json_build_object('id', writer_id, 'displayName', name, 'avatarKey', avatar, 'bannedUntil', ban)
        from (select id, display_name, avatar_key, banned_until from users) as writers (writer_id, name, avatar, ban)
        where writer_id = ${kind.authorId}) as author
     from ${sql.identifier(kind.table)} where id = ${targetId}`);
-  return rows[0] ?? null;
+  if (!rows[0]) return null;
+  const { terms, text, ...content } = rows[0];
+  const labels = terms.map(([vocabulary, key]) => key && termLabel(vocabulary, key, language));
+  return { ...content, text: [...labels, text].filter(Boolean).join(' · ') };
 }
 
 /** Hidden without a reason means that a review is pending. Profiles have no status. */
@@ -103,4 +130,5 @@ export async function setHidden(
   await tx.execute(sql`
     update ${sql.identifier(kinds[targetType].table)}
     set status = ${hidden ? 'hidden' : shown}, hidden_reason = ${reason} where id = ${targetId}`);
+  await kinds[targetType].afterChange?.(tx, targetId);
 }

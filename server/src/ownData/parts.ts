@@ -1,6 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { sessions, users } from '../accounts/tables';
+import { federatedIdentities, sessions, users } from '../accounts/tables';
 import { follows } from '../anglers/tables';
 import { purchases, sandboxOrders } from '../billing/tables';
 import { catches } from '../catches/tables';
@@ -28,7 +28,8 @@ export interface Part {
 
 const nameIn = (table: typeof waters | typeof clubs, id: PgColumn): SQL =>
   sql`(select ${table.name} from ${table} where ${eq(table.id, id)})`;
-const anglerName = (id: PgColumn): SQL => sql`(select ${users.displayName} from ${users} where ${eq(users.id, id)})`;
+const anglerName = (id: PgColumn): SQL =>
+  sql`(select ${users.displayName} from ${users} where ${eq(users.id, id)})`;
 const byTime = (table: { createdAt: PgColumn; id: PgColumn }): PgColumn[] => [table.createdAt, table.id];
 
 export const photosPart: Part = { owner: media.ownerId, order: [media.key] };
@@ -40,6 +41,10 @@ export const parts: Record<string, Part> = {
     order: [users.id],
     without: [users.passwordHash, users.foldedName],
     names: { clubName: nameIn(clubs, users.clubId) },
+  },
+  'sign-in-providers': {
+    owner: federatedIdentities.userId,
+    order: [federatedIdentities.issuer, federatedIdentities.subject],
   },
   sessions: { owner: sessions.userId, order: [sessions.id], without: [sessions.tokenHash] },
   'push-registrations': { owner: pushRegistrations.sessionId, order: [pushRegistrations.sessionId] },

@@ -1,0 +1,18 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { queryClient } from '@/services/queryClient';
+
+/** Sends one decision, and has every list read again, since any of them may show its effect. */
+export function DecisionButton({ label, send }: { label: string; send: () => Promise<void> }): ReactElement {
+  const decision = useMutation({ mutationFn: send, onSettled: () => void queryClient.invalidateQueries() });
+  return (
+    <Button
+      compact
+      variant="secondary"
+      label={label}
+      loading={decision.isPending}
+      onPress={decision.mutate}
+    />
+  );
+}
