@@ -5,6 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { AccountNotices } from '@/components/moderation/AccountNotices';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { FormField, showServerErrors } from '@/components/ui/FormField';
@@ -70,6 +71,7 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
         />
       }
     >
+      <AccountNotices />
       <Row gap="md">
         <Avatar angler={{ displayName: profile.displayName, avatarKey }} size={88} />
         <View style={styles.photoActions}>
