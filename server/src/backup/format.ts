@@ -4,7 +4,6 @@ import type { Database } from '../platform/database/database';
 
 // An archive is a tar file: the manifest, then the rows of each table as JSON, then the photo files, then an end mark.
 export const manifestEntry = 'petri-backup.json';
-export const endEntry = 'end';
 export const tableEntry = /^tables\/(\w+)\/\d+\.json$/;
 export const mediaEntry = /^media\/([0-9a-f]{32}-[a-z]+\.jpg)$/;
 

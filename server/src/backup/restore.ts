@@ -1,37 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-import { extract } from 'tar-stream';
 import type { AppContext } from '../platform/context';
 import type { Database } from '../platform/database/database';
 import { errorCode, OperatorError } from '../platform/errors';
 import { openContext } from '../platform/openContext';
 import type { Environment } from '../platform/settings';
 import { serverValues } from '../platform/tables';
-import {
-  appliedMigrations,
-  endEntry,
-  manifest,
-  manifestEntry,
-  mediaEntry,
-  tableEntry,
-  tablesInOrder,
-} from './format';
+import { damaged, readArchive, type Entries } from './archive';
+import { appliedMigrations, manifest, manifestEntry, mediaEntry, tableEntry, tablesInOrder } from './format';
 
-type Entries = AsyncGenerator<{ name: string; content: Buffer }, void>;
-
-const damaged = (): OperatorError => new OperatorError('The file is not a whole Petri backup.');
-
-async function* entriesOf(file: string): Entries {
-  const archive = extract();
-  pipeline(createReadStream(file), archive, (error) => error && archive.destroy(error));
-  try {
-    for await (const entry of archive) yield { name: entry.header.name, content: await buffer(entry) };
-  } catch (error) {
-    throw errorCode(error) ? error : damaged();
-  }
-}
+const manifestBytes = 65_536;
 
 async function insertRows(tx: Database, table: string, json: string): Promise<void> {
   const { rows } = await tx.execute<{ name: string }>(sql`
@@ -44,6 +21,19 @@ async function insertRows(tx: Database, table: string, json: string): Promise<vo
   await tx.execute(sql`
     insert into ${sql.identifier(table)} (${columns}) overriding system value
     select ${columns} from json_populate_recordset(null::${sql.identifier(table)}, ${json}::json)`);
+}
+
+/** The checksum comes last, so the database may be the first to meet a changed byte. */
+function explainBadRows(error: unknown): never {
+  throw /^(22|23|42P01|54001)/.test(errorCode(error) ?? '') ? damaged() : error;
+}
+
+function readManifest(content: Buffer): unknown {
+  try {
+    return content.length < manifestBytes ? JSON.parse(content.toString()) : undefined;
+  } catch {
+    throw damaged();
+  }
 }
 
 async function continueSequences(tx: Database): Promise<void> {
@@ -64,15 +54,12 @@ async function load(tx: Database, { storage }: AppContext, entries: Entries): Pr
   for (const table of tables)
     await tx.execute(sql`alter table ${sql.identifier(table)} disable trigger user`);
   for (const table of tables.toReversed()) await tx.execute(sql`delete from ${sql.identifier(table)}`);
-  let last = '';
   for await (const { name, content } of entries) {
     const table = tableEntry.exec(name)?.[1];
     const photo = mediaEntry.exec(name)?.[1];
-    if (table) await insertRows(tx, table, content.toString());
+    if (table) await insertRows(tx, table, content.toString()).catch(explainBadRows);
     if (photo) await storage.write(photo, content);
-    last = name;
   }
-  if (last !== endEntry) throw damaged();
   await continueSequences(tx);
   for (const table of tables) await tx.execute(sql`alter table ${sql.identifier(table)} enable trigger user`);
 }
@@ -83,11 +70,11 @@ export async function restoreBackup(
   file: string,
   print: (line: string) => void,
 ): Promise<void> {
-  const entries = entriesOf(file);
+  const entries = readArchive(file);
   const first = (await entries.next()).value;
   if (!first || first.name !== manifestEntry) throw damaged();
   const tooNew = new OperatorError('A later version of Petri wrote this backup. Update first.');
-  const { data } = manifest.safeParse(JSON.parse(first.content.toString()));
+  const { data } = manifest.safeParse(readManifest(first.content));
   if (!data) throw tooNew;
 
   const { context, close } = await openContext(env, { migrationCount: data.migrations });
@@ -100,6 +87,8 @@ export async function restoreBackup(
       );
     }
     await context.db.transaction((tx) => load(tx, context, entries));
+    // Without statistics the first requests would be planned for empty tables.
+    await context.db.execute(sql`analyze`);
     print(`Restored the backup of ${data.createdAt}.`);
   } finally {
     await close();

@@ -1,6 +1,7 @@
 import { openApp } from '../app';
 import { backupCommand } from '../backup/backup';
 import type { AppContext } from '../platform/context';
+import { assertHasDatabase } from '../platform/dataFolder';
 import { OperatorError } from '../platform/errors';
 import { createLog } from '../platform/log';
 import { readCoreSettings, type Environment } from '../platform/settings';
@@ -29,6 +30,7 @@ export async function dispatchCommand(
   const settings = readCoreSettings(env);
   const socket = settings.DATABASE_URL ? undefined : await reachRunningServer(settings.DATA_DIR);
   if (socket) return sendCommand(socket, request, output);
+  if (request.name === backupCommand.name && !settings.DATABASE_URL) assertHasDatabase(settings.DATA_DIR);
   const app = await openApp(env, { log: createLog('warn', process.stderr) });
   await runCommand(app.context, request, output).finally(app.close);
 }

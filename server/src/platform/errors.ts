@@ -15,6 +15,12 @@ export class ApiError extends Error {
 /** A mistake in a command or setting, shown to the operator without a stack trace. */
 export class OperatorError extends Error {}
 
+/** For a setting that is well-formed, and fails once it is used. */
+export function badSetting(name: string, cause: unknown): OperatorError {
+  const problem = cause instanceof Error ? cause.message || errorCode(cause) : cause;
+  return new OperatorError(`Setting ${name}: ${String(problem)}`, { cause });
+}
+
 /** Also the answer for what exists but may not be seen. */
 export function notFound(): ApiError {
   return new ApiError(404, 'not_found', { en: 'This was not found.', de: 'Das wurde nicht gefunden.' });

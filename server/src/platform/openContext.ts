@@ -6,7 +6,7 @@ import { openDatabase } from './database/database';
 import { connectEmbedded } from './database/embedded';
 import { threadEngine, type Engine } from './database/engine';
 import { connectPostgres } from './database/postgres';
-import { lockDataFolder } from './dataFolder';
+import { databaseFolder, lockDataFolder } from './dataFolder';
 import { listenForEvents } from './events';
 import { createLog } from './log';
 import { readCoreSettings, type Environment, type Settings } from './settings';
@@ -30,7 +30,7 @@ export interface OpenContext {
 async function connect(settings: Settings, log: Logger, engine?: Engine): Promise<Connection> {
   if (settings.DATABASE_URL) return connectPostgres(settings.DATABASE_URL, settings.DATABASE_POOL, log);
   const unlock = await lockDataFolder(settings.DATA_DIR);
-  const connection = connectEmbedded(engine ?? threadEngine(join(settings.DATA_DIR, 'database')));
+  const connection = connectEmbedded(engine ?? threadEngine(databaseFolder(settings.DATA_DIR)));
   return { ...connection, close: () => connection.close().finally(unlock) };
 }
 
