@@ -4,7 +4,7 @@ import { connect, createServer, type Server, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { errorCode, OperatorError } from '../platform/errors';
+import { badSetting, errorCode, OperatorError } from '../platform/errors';
 import type { CommandCall } from '../platform/subject';
 import { explain } from './explain';
 
@@ -67,7 +67,7 @@ export function reachRunningServer(dataFolder: string): Promise<Socket | undefin
       return socket;
     } catch (error) {
       if (['ENOENT', 'ECONNREFUSED'].includes(errorCode(error) ?? '')) return undefined;
-      throw error;
+      throw badSetting('DATA_DIR', error);
     }
   });
 }

@@ -1,5 +1,6 @@
 import { openApp } from '../app';
 import { folderInUse } from '../platform/dataFolder';
+import { badSetting, errorCode } from '../platform/errors';
 import { readCoreSettings, type Environment } from '../platform/settings';
 import { runCommand } from './commands';
 import { listenForCommands, reachRunningServer } from './controlSocket';
@@ -25,7 +26,9 @@ export async function serve(env: Environment): Promise<void> {
       : await listenForCommands(DATA_DIR, (request, output) => runCommand(app.context, request, output));
     control?.unref();
     const stopped = stopSignal();
-    const address = await app.router.fastify.listen({ host: HOST, port: PORT });
+    const address = await app.router.fastify.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
+      throw badSetting(['EADDRINUSE', 'EACCES'].includes(errorCode(error) ?? '') ? 'PORT' : 'HOST', error);
+    });
     app.jobs.start();
     terminal.print(`Petri is running at ${address}`);
     await stopped;

@@ -1,19 +1,15 @@
 import { minuteMs } from '@petri/contract/berlinTime';
 import { basename } from 'node:path';
-import * as z from 'zod';
 import { ImportReport } from '../importing/report';
 import { OperatorSource } from '../importing/source';
 import { perApp, type AppContext } from '../platform/context';
 import { withoutQuery } from '../platform/errors';
 import { recurringJob } from '../platform/jobs';
-import { readSettings } from '../platform/settings';
 import { importLevels } from './importLevels';
 import { readLevelFile } from './levelFile';
 
-const settings = z.object({ LEVELS_SOURCE: z.string().optional() });
-
-const polling = perApp(({ env }) => {
-  const { LEVELS_SOURCE } = readSettings(settings, env);
+const polling = perApp(({ settings }) => {
+  const { LEVELS_SOURCE } = settings;
   return { source: LEVELS_SOURCE && new OperatorSource(LEVELS_SOURCE), stop: new AbortController() };
 });
 

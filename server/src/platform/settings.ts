@@ -1,3 +1,4 @@
+import proxyAddress from '@fastify/proxy-addr';
 import { resolve } from 'node:path';
 import * as z from 'zod';
 import { OperatorError } from './errors';
@@ -12,6 +13,22 @@ export function readSettings<Shape extends z.ZodType>(shape: Shape, env: Environ
   throw new OperatorError(problems.join('\n'));
 }
 
+function isAddressList(list: string): boolean {
+  try {
+    return Boolean(proxyAddress.compile(list.split(',').map((address) => address.trim())));
+  } catch {
+    return false;
+  }
+}
+
+const source = z
+  .string()
+  .refine(
+    (location) => !location.includes('://') || (/^https?:/i.test(location) && URL.canParse(location)),
+    'expected a folder, a file, or an address that starts with http:// or https://',
+  )
+  .optional();
+
 const coreSettings = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
   HOST: z.string().default('127.0.0.1'),
@@ -24,7 +41,12 @@ const coreSettings = z.object({
     .regex(/^postgres(ql)?:\/\//, 'expected an address that starts with postgres://')
     .optional(),
   DATABASE_POOL: z.coerce.number().int().min(2).max(200).default(10),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(isAddressList, 'expected addresses or ranges, such as 127.0.0.1,10.0.0.0/8')
+    .optional(),
+  WEATHER_SOURCE: source,
+  LEVELS_SOURCE: source,
   RATE_LIMIT_FACTOR: z.coerce.number().positive().max(100_000).default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   PETRI_MODE: z.enum(['real', 'demo', 'test']).default('real'),

@@ -31,7 +31,7 @@ class Refresher {
   private dueAt = 0;
 
   constructor(private readonly context: AppContext) {
-    const location = context.env.WEATHER_SOURCE;
+    const location = context.settings.WEATHER_SOURCE;
     if (location) this.source = new OperatorSource(location);
   }
 

@@ -4,7 +4,7 @@ import { PgDialect, type PgDatabase, type PgSession } from 'drizzle-orm/pg-core'
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { migrationsFolder } from '../../paths';
-import { errorCode } from '../errors';
+import { badSetting, errorCode } from '../errors';
 import type { Connection } from './connection';
 
 /** The database or an open transaction. */
@@ -22,8 +22,10 @@ function handleFor(client: pg.Pool | pg.PoolClient): NodePgDatabase {
   return handle;
 }
 
-async function runMigrations(pool: pg.Pool, count?: number): Promise<void> {
-  const client = await pool.connect();
+async function runMigrations({ pool, embedded }: Connection, count?: number): Promise<void> {
+  const client = await pool.connect().catch((error: unknown) => {
+    throw badSetting(embedded ? 'DATA_DIR' : 'DATABASE_URL', error);
+  });
   try {
     await client.query('select pg_advisory_lock($1)', [migrationLock]);
     const migrations = readMigrationFiles({ migrationsFolder }).slice(0, count);
@@ -46,7 +48,7 @@ export async function openDatabase(
   pool.on('connect', (client) =>
     client.on('error', (err) => log.warn({ err }, 'lost a database connection')),
   );
-  await runMigrations(pool, migrationCount);
+  await runMigrations(connection, migrationCount);
 
   const db = handleFor(pool);
   // Drizzle's own version keeps the connection for ever when BEGIN fails, and gives up on a deadlock.
