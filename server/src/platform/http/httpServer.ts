@@ -20,6 +20,16 @@ function acceptEmptyJson(fastify: FastifyInstance): void {
   );
 }
 
+// A proxy keeps its connections open, and one that was busy when the shutdown began would hold it up.
+function closeConnectionsAtShutdown(fastify: FastifyInstance): void {
+  let closing = false;
+  fastify.addHook('preClose', async () => void (closing = true));
+  fastify.addHook('onSend', (_request, reply, _payload, done) => {
+    if (closing) reply.header('connection', 'close');
+    done();
+  });
+}
+
 export async function createHttpServer(context: AppContext, subjects: Subject[]): Promise<Router> {
   const fastify = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
@@ -33,6 +43,7 @@ export async function createHttpServer(context: AppContext, subjects: Subject[])
   fastify.setErrorHandler(sendError);
   addSecurityHeaders(fastify);
   acceptEmptyJson(fastify);
+  closeConnectionsAtShutdown(fastify);
   await fastify.register(fastifyMultipart);
 
   const router = new Router(fastify, context);
