@@ -9,6 +9,9 @@ import { fileHead, fileText } from './streams';
 
 export type JsonObject = Record<string, unknown>;
 
+/** The outline of the largest lake takes a few MB, and 8 levels. */
+export const recordLimits = { characters: 16 * 2 ** 20, depth: 64 } as const;
+
 /** Anything but an object reads as an empty one, so that a path into it simply finds nothing. */
 export function objectOf(value: unknown): JsonObject {
   return typeof value === 'object' && value !== null ? (value as JsonObject) : {};
@@ -45,20 +48,29 @@ export async function* readJsonRecords(
   listKeys: readonly string[],
   report: ImportReport,
 ): AsyncGenerator<{ place: string; record: JsonObject }> {
-  const options = { streamValues: false };
+  const options = { streamValues: false, maxDepth: recordLimits.depth };
   const isList = (await jsonShape(path)) === 'list';
   const records = isList ? streamArray.withParserAsStream(options) : streamArray.asStream();
   const filter = new RegExp(`^(${listKeys.join('|')})$`);
   const stages = isList ? [] : [pick.withParserAsStream({ ...options, filter })];
-  const text = Readable.from(fileText(path, 'utf-8', report.onProgress));
+  let [count, sinceRecord] = [0, 0];
+  async function* boundedText(): AsyncGenerator<string> {
+    for await (const chunk of fileText(path, 'utf-8', report.onProgress)) {
+      if ((sinceRecord += chunk.length) > recordLimits.characters)
+        throw new FileRefused(`Record ${count + 1} is larger than ${recordLimits.characters / 2 ** 20} MB.`);
+      yield chunk;
+    }
+  }
+  const text = Readable.from(boundedText());
   // An error in any stage destroys `records`, and so reaches the loop below.
   pipeline([text, ...stages, records], () => undefined);
-  let count = 0;
   try {
     for await (const { value } of records as AsyncIterable<{ value: unknown }>) {
+      sinceRecord = 0;
       yield { place: `record ${(count += 1)}`, record: objectOf(value) };
     }
   } catch (error) {
+    if (error instanceof FileRefused) throw error;
     throw new FileRefused(`This is not sound JSON after record ${count}. ${String(error)}`);
   }
   if (count === 0 && !isList)
