@@ -1,4 +1,4 @@
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { errorCode } from '../errors';
 import type { Storage } from './storage';
@@ -8,6 +8,14 @@ async function syncFolder(folder: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
+/** Photos stop short of filling the disk, so that the database on it can still sign in, read and delete. */
+async function assertRoom(folder: string, bytes: number): Promise<void> {
+  const { bavail, blocks, bsize } = await statfs(folder);
+  const reserve = Math.min(256 * 2 ** 20, (blocks * bsize) / 20);
+  if (blocks === 0 || bavail * bsize - bytes >= reserve) return;
+  throw Object.assign(new Error(`No space is left for photos in ${folder}.`), { code: 'ENOSPC' });
+}
+
 export function folderStorage(root: string): Storage {
   const pathOf = (name: string): string => join(root, name.slice(0, 2), name);
   const partOf = (name: string): string => `${pathOf(name)}.part`;
@@ -15,6 +23,7 @@ export function folderStorage(root: string): Storage {
     async write(name, bytes) {
       const path = pathOf(name);
       if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) await syncFolder(root);
+      await assertRoom(root, bytes.length);
       await writeFile(partOf(name), bytes, { flush: true });
       await rename(partOf(name), path);
       await syncFolder(dirname(path));
