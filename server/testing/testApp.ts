@@ -46,18 +46,25 @@ export function photoForm(bytes: Uint8Array, field = 'file') {
 /** Starts at a fixed time and moves a millisecond with each reading, so that order is never a tie. */
 function testClock(start: string) {
   let time = Date.parse(start);
+  let held: Date | undefined;
   return {
-    now: () => new Date(time++),
-    set: (next: string | Date) => void (time = new Date(next).getTime()),
+    now: () => new Date(held ?? time++),
+    /** Stands still until the next `set`. */
+    hold: (at: Date) => void (held = at),
+    set: (next: string | Date) => void ([time, held] = [new Date(next).getTime(), undefined]),
     advance: (ms: number) => void (time += ms),
   };
 }
 
-/** The real server on a database of its own: in memory, or on PostgreSQL with TEST_DATABASE_URL. */
-export async function startTestApp(env: Record<string, string> = {}) {
+/** The real server on a database of its own: in memory, or on PostgreSQL with TEST_DATABASE_URL. `given` opens the one in `env`. */
+export async function startTestApp(
+  env: Record<string, string | undefined> = {},
+  { database: kind }: { database?: 'embedded' | 'given' } = {},
+) {
   const folder = await mkdtemp(join(tmpdir(), 'petri-test-'));
-  const database = postgresUrl ? await createPostgresDatabase(inject('template')) : undefined;
-  const engine = database ? undefined : await memoryEngine(new Blob([await readFile(inject('template'))]));
+  const database = postgresUrl && !kind ? await createPostgresDatabase(inject('template')) : undefined;
+  const dump = postgresUrl || kind ? undefined : new Blob([await readFile(inject('template'))]);
+  const engine = database || kind === 'given' ? undefined : await memoryEngine(dump);
   const clock = testClock('2026-06-15T10:20:00Z');
   const logLines: string[] = [];
   const write = (line: string) => {

@@ -1,88 +1,132 @@
+import { clientFrame } from '@petri/contract/socket';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { beforeAll, expect, it } from 'vitest';
+import * as z from 'zod';
+import { addressOf, knownValues, operationsOf } from '../../testing/knownValues';
+import { fitting, oddValues, spoiled } from '../../testing/oddValues';
 import { useTestApp } from '../../testing/testApp';
+import { openSocket } from '../../testing/testSocket';
+import { fillDemo } from '../demo/fillDemo';
 
 const app = useTestApp({ RATE_LIMIT_FACTOR: '1000' });
 const requestCount = Number(process.env.BAD_REQUESTS ?? 2000);
+const seed = Number(process.env.BAD_SEED ?? 8);
+const asJson = { 'content-type': 'application/json' };
+const proUntil = new Date('2099-01-01');
 
-const odd = fc.constantFrom<unknown>(
-  ...[null, true, -1, 0.5, 2 ** 31, 2 ** 53, 1e308, -1e308, [], [[]], {}, { length: 1 }],
-  ...['', ' ', 'a\0b', '\ud800', '%', '\\', "' or 1=1 --", 'NaN', '1e999', '-0', 'constructor', '__proto__'],
-  ...[
-    '0000-00-00T00:00:00Z',
-    '9999-12-31T23:59:59Z',
-    '99999999999999_ffffffff-ffff-ffff-ffff-ffffffffffff',
-    'x'.repeat(6000),
-  ],
-);
+let known, operations;
+beforeAll(async () => {
+  await fillDemo(app.context, app.fastify);
+  known = await knownValues(app.db, app.clock.now());
+  // What deletes goes last, so that the rest finds the samples.
+  operations = operationsOf(await app.ok('GET', '/openapi.json')).sort(
+    (a, b) => Number(a.method === 'DELETE') - Number(b.method === 'DELETE'),
+  );
+}, 400_000);
 
-/** Mostly what the schema asks for, so that a request gets past validation with one odd value. */
-function valueFor(schema, ids) {
-  const branch = schema.anyOf?.[0] ?? schema.oneOf?.[0];
-  if (branch) return valueFor(branch, ids);
-  const fitting = () => {
-    if (schema.enum) return fc.constantFrom(...schema.enum);
-    if (schema.format === 'uuid') return fc.constantFrom(...ids);
-    if (schema.format === 'date-time') return fc.constant('2026-06-01T10:00:00Z');
-    if (schema.type === 'boolean') return fc.boolean();
-    if (schema.type === 'array') return fc.array(valueFor(schema.items ?? {}, ids), { maxLength: 2 });
-    if (/number|integer/.test(schema.type)) return fc.constantFrom(schema.minimum ?? 1, schema.maximum ?? 50);
-    if (!schema.properties) return fc.constantFrom('Hecht am Rhein', 'pike');
-    const fields = Object.entries(schema.properties).map(([name, field]) => [name, valueFor(field, ids)]);
-    return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [] });
-  };
-  return fc.oneof({ weight: 3, arbitrary: fitting() }, { weight: 1, arbitrary: odd });
+async function clubMember(columns = {}) {
+  const as = await app.createUser(columns);
+  await app.ok('PUT', `/clubs/${known('clubId')[0]}/membership`, { as });
+  return as;
 }
 
-const inUrl = (value) =>
-  encodeURIComponent((typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed());
+/** Each operation gets new users, since it may sign them out, delete them or use up their photo. */
+async function requestsFor({ template, method, parameters, requestBody, 'x-access': access }) {
+  const mighty = await clubMember({ role: 'moderator', proUntil });
+  const lesser = [null, await app.createUser(), await app.createUser({ proUntil })];
+  const own = method === 'GET' ? undefined : [await app.uploadPhoto(mighty), await app.uploadPhoto(mighty)];
+  const valuesOf = (name, path = '') => {
+    if (own && /Keys?$/.test(name)) return own;
+    const values = known(name, path);
+    return own && name === 'id'
+      ? [...values, ...Array(template.startsWith('/catches') ? 7 : 1).fill(randomUUID())]
+      : values;
+  };
+  const schema = requestBody?.content['application/json']?.schema;
+  const values = parameters.map(({ name, schema, required }) => {
+    const value = fitting(schema, name, () => valuesOf(name, template));
+    return required ? value : fc.option(value, { nil: undefined, freq: 2 });
+  });
+  const input = fc.record({
+    values: fc.tuple(...values),
+    ...(schema && { body: fitting(schema, '', valuesOf) }),
+  });
+  const users = fc.constantFrom(...lesser, ...Array(access === 'public' ? 3 : 15).fill(mighty));
+  const numRuns = Math.ceil(requestCount / operations.length);
+  return fc.sample(fc.tuple(users, spoiled(input, ['values'])), { seed, numRuns, unbiased: true });
+}
+
+it('answers no frame made from the contract by failing the socket', { timeout: 600_000 }, async () => {
+  const origin = await app.listen();
+  const as = await clubMember();
+  const valuesOf = (name) => (name === 'groupId' ? known(name).slice(0, 1) : known(name));
+  const frames = fitting(z.toJSONSchema(clientFrame, { io: 'input' }), '', valuesOf);
+  const answered = new Set();
+  let peer;
+  for (const frame of fc.sample(spoiled(frames), { seed, numRuns: requestCount / 10, unbiased: true })) {
+    peer ??= await openSocket(origin, as.token);
+    peer.send(frame);
+    // Frames are answered in turn, and this one always with a refusal that names it.
+    const groupId = randomUUID();
+    peer.send({ type: 'history', groupId });
+    const isDone = () => peer.frames.some((answer) => answer.groupId === groupId);
+    let code;
+    while (!isDone() && !code)
+      code = await Promise.race([peer.closed, once(peer.socket, 'message').then(() => 0)]);
+    for (const { type } of peer.frames.splice(0)) answered.add(type);
+    expect(code, JSON.stringify(frame).slice(0, 300)).not.toBe(1011);
+    if (code) peer = undefined;
+  }
+  peer?.socket.close();
+  expect([...answered]).toEqual(expect.arrayContaining(['error', 'history', 'join', 'message']));
+});
 
 it(
   'answers no request made from the OpenAPI document with a server error',
-  { timeout: 600_000 },
+  { timeout: 900_000 },
   async () => {
-    const other = await app.createUser();
-    const water = await app.createWater({ gaugeId: '2750010' });
-    const ids = [other.id, water.id, (await app.publishCatch(other, { waterId: water.id })).id];
-    const { paths } = await app.ok('GET', '/openapi.json');
     const failures = new Map();
-
-    for (const [template, operations] of Object.entries(paths)) {
-      for (const [method, { parameters, requestBody }] of Object.entries(operations)) {
-        const as = await app.createUser({ role: 'moderator', proUntil: new Date('2099-01-01') });
-        const schema = requestBody?.content['application/json']?.schema;
-        const requests = fc.record({
-          values: fc.tuple(
-            ...parameters.map((parameter) =>
-              parameter.required
-                ? valueFor(parameter.schema, ids)
-                : fc.option(valueFor(parameter.schema, ids), { freq: 2 }),
-            ),
-          ),
-          body: schema ? valueFor(schema, ids) : fc.constant(undefined),
-        });
-        for (const { values, body } of fc.sample(requests, {
-          seed: 8,
-          numRuns: Math.ceil(requestCount / app.routes.length),
-        })) {
-          let path = `${template}?`;
-          parameters.forEach(({ name, in: place }, at) => {
-            if (place === 'path') path = path.replace(`{${name}}`, inUrl(values[at]));
-            else if (values[at] !== null) path += `${name}=${inUrl(values[at])}&`;
-          });
-          const options = { as, body: JSON.stringify(body), headers: { 'content-type': 'application/json' } };
-          const { status } = await app.request(method.toUpperCase(), path, options);
-          if (status === 500) failures.set(`${method} ${template}`, `${path} ${options.body}`.slice(0, 300));
-        }
+    const statuses = {};
+    const neverServed = new Set(operations.map(({ method, template }) => `${method} ${template}`));
+    for (const operation of operations) {
+      const name = `${operation.method} ${operation.template}`;
+      for (const [as, input] of await requestsFor(operation)) {
+        const [path, body] = [addressOf(operation, input.values), JSON.stringify(input.body)];
+        const { status } = await app.request(operation.method, path, { as, body, headers: asJson });
+        statuses[status] = (statuses[status] ?? 0) + 1;
+        if (status < 300) neverServed.delete(name);
+        if (status >= 500) failures.set(name, `${status} ${path.slice(0, 200)} ${body?.slice(0, 300)}`);
       }
     }
+    await app.runJobs();
+    if (process.env.BAD_REQUESTS) console.log(statuses, 'Never served:', [...neverServed]);
     expect([...failures]).toEqual([]);
+    expect(app.logLines.filter((line) => line.startsWith('{"level":50'))).toEqual([]);
+    // Requests that all fail validation would show nothing about the queries.
+    expect(neverServed.size).toBeLessThan(operations.length / 3);
   },
 );
 
-it('refuses an oversized and a broken body', async () => {
-  const post = (body) =>
-    app.request('POST', '/auth/login', { body, headers: { 'content-type': 'application/json' } });
-  expect((await post(JSON.stringify({ email: 'x'.repeat(300_000) }))).body.error.code).toBe('too_large');
-  expect((await post('{"email":')).body.error.code).toBe('malformed_request');
+it('refuses an oversized, broken or mislabelled body on every route that writes', async () => {
+  const multipart = 'multipart/form-data; boundary=b';
+  const part = '--b\r\ncontent-disposition: form-data; name="file"; filename="a.jpg"\r\n\r\ncut off';
+  for (const { method, template, requestBody } of operations.filter(({ method }) => method !== 'GET')) {
+    const as = await app.createUser({ role: 'moderator' });
+    const path = template.replace(/\{\w+\}/g, randomUUID());
+    const send = async (body, type = 'application/json') =>
+      (await app.request(method, path, { as, body, headers: { 'content-type': type } })).status;
+    expect(await send(JSON.stringify(oddValues.oversized)), path).toBe(413);
+    expect(await send('{"email":'), path).toBe(400);
+    if (!requestBody) continue;
+    const others = [
+      [part, multipart],
+      ['', multipart],
+      [part, 'multipart/form-data'],
+      ['\0', 'text/plain'],
+      ['a', 'a/b'],
+    ];
+    for (const [body, type] of others) expect(await send(body, type), `${path} ${type}`).toBeLessThan(500);
+  }
 });
