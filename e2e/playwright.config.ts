@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { execSync } from 'node:child_process';
+import { launchOptions } from './browser';
 
 export default defineConfig({
   globalSetup: './globalSetup.ts',
@@ -18,21 +18,6 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath:
-        process.env.CHROMIUM ??
-        execSync('command -v chromium || command -v chromium-browser || command -v google-chrome', {
-          encoding: 'utf8',
-        }).trim(),
-      args: [
-        '--disable-gpu',
-        '--disable-quic',
-        '--no-first-run',
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-      ],
-    },
+    launchOptions,
   },
 });

@@ -24,3 +24,14 @@ export async function startServer(settings: Record<string, string> = {}) {
   }
   return { url: server.origin, dataFolder, stop };
 }
+
+/** The demo community. In a folder that is given, it is made once and kept. */
+export async function startDemo(keptFolder?: string) {
+  const folder = keptFolder ?? (await mkdtemp(join(tmpdir(), 'petri-demo-')));
+  const server = await startProcess({ DATA_DIR: folder }, [...sourcePetri, 'demo']);
+  async function stop() {
+    await server.stop();
+    if (!keptFolder) await rm(folder, { recursive: true, force: true });
+  }
+  return { url: server.origin, dataFolder: join(folder, 'demo'), stop };
+}
