@@ -1,6 +1,7 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppFrame } from '@/components/shell/AppFrame';
+import { Coverable, stackPresentation } from '@/components/shell/Coverable';
 import { ScreenScope } from '@/components/shell/ScreenScope';
 import { colors } from '@/constants/theme';
 
@@ -13,10 +14,12 @@ export default function RootLayout(): ReactElement {
     <ThemeProvider value={theme}>
       <AppFrame>
         <Stack
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ route, children }) =>
-            route.name === '(tabs)' ? children : <ScreenScope>{children}</ScreenScope>
-          }
+          screenOptions={{ headerShown: false, presentation: stackPresentation }}
+          screenLayout={({ route, children }) => (
+            <Coverable>
+              {route.name === '(tabs)' ? children : <ScreenScope>{children}</ScreenScope>}
+            </Coverable>
+          )}
         />
       </AppFrame>
     </ThemeProvider>

@@ -1,6 +1,7 @@
 import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '@/store/session';
+import { Coverable } from './Coverable';
 
 /** Mounts a screen anew when an account leaves, so that nothing it showed or typed reaches the next. */
 export function ScreenScope({ children }: { children: ReactNode }): ReactElement {
@@ -13,7 +14,9 @@ export function TabScope({ children }: { children: ReactNode }): ReactElement {
   const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   return (
     <SafeAreaInsetsContext value={aboveBar}>
-      <ScreenScope>{children}</ScreenScope>
+      <Coverable>
+        <ScreenScope>{children}</ScreenScope>
+      </Coverable>
     </SafeAreaInsetsContext>
   );
 }
