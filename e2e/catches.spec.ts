@@ -1,32 +1,9 @@
-import { getCatch, listAnglerCatches } from '@petri/contract/catches';
+import { getCatch } from '@petri/contract/catches';
 import { searchWaters } from '@petri/contract/waters';
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { button, catchesOf, chooseFiles, fillInPike, jpeg, save, shown } from './catchSteps';
 import { expect, goOffline, test } from './fixtures';
-import { drawPhoto, type User } from './users';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
-const catchesOf = async (user: User) =>
-  (await user.api(listAnglerCatches, { params: { id: user.id } })).items;
-const jpeg = (buffer: Buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-
-async function chooseFiles(page: Page, ...files: ReturnType<typeof jpeg>[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Gallery').click();
-  await (await chooser).setFiles(files);
-}
-
-async function fillInPike(page: Page) {
-  await chooseFiles(page, jpeg(await drawPhoto()));
-  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
-  await button(page, 'Pike').click();
-}
-
-async function save(page: Page) {
-  await button(page, 'Save catch').click();
-  await expect(page).toHaveURL(/\/catch\/[\da-f-]{36}$/);
-}
+import { drawPhoto } from './users';
 
 test('Acceptance 2: a catch saved offline survives a reload and is published on reconnect', async ({
   newUser,
@@ -116,8 +93,8 @@ test('a portrait photo offers its time and position, and leaves upright, small a
     .toBuffer();
   const page = await openAs(anna, '/catch/new');
   await chooseFiles(page, jpeg(lying));
-  await button(page, /^Use time/).click();
-  await button(page, /^Use position/).click();
+  await button(page, 'Use 14 Jun, 06:35').click();
+  await button(page, /^Use the photo's position/).click();
   await button(page, 'Pike').click();
 
   const kept = await button(page, 'Photo 1 of 1')

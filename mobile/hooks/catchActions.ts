@@ -33,10 +33,17 @@ export function keepUndeletedCatch(id: string): void {
   void attempt(accountDrafts().queue.keepAfterRefusedDeletion(id));
 }
 
+/** An edit can arrive while the question is open, so any that removes photos gets the warning. */
+function discardMessage({ content, published }: Basis): string {
+  if (!published) return t('discardMessage');
+  const count = published.photos.filter(({ key }) => !content.photos.some((kept) => kept.key === key)).length;
+  return count > 0 ? t('discardLosesPhotos', { count }) : t('discardEditMessage');
+}
+
 export async function discardDraft(draft: Basis): Promise<boolean> {
   const agreed = await confirm({
     title: t(draft.published ? 'discardEditTitle' : 'discardTitle'),
-    message: t(draft.published ? 'discardEditMessage' : 'discardMessage'),
+    message: discardMessage(draft),
     confirmLabel: t('discard'),
     destructive: true,
   });

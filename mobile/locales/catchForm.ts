@@ -17,9 +17,8 @@ export const useFormText = defineTexts('catchForm', {
     cameraDenied:
       'Petri may not use the camera, so the gallery opened. You can allow it in the settings of your device.',
     tooManyPhotos: 'A catch holds 5 photos. The others were left out.',
-    fromPhoto: 'From your photo',
-    takeTime: 'Use time',
-    takePosition: 'Use position',
+    takeTime: 'Use {{time}}',
+    takePosition: "Use the photo's position",
     choose: 'Choose',
     notStated: 'Not stated',
     searchTerm: 'Search or type your own',
@@ -61,9 +60,8 @@ export const useFormText = defineTexts('catchForm', {
     cameraDenied:
       'Petri darf die Kamera nicht nutzen, deshalb ging die Galerie auf. Du kannst sie in den Einstellungen deines Geräts erlauben.',
     tooManyPhotos: 'Ein Fang hat bis zu 5 Fotos. Die übrigen wurden ausgelassen.',
-    fromPhoto: 'Aus deinem Foto',
-    takeTime: 'Zeit übernehmen',
-    takePosition: 'Position übernehmen',
+    takeTime: '{{time}} übernehmen',
+    takePosition: 'Position des Fotos übernehmen',
     choose: 'Auswählen',
     notStated: 'Keine Angabe',
     searchTerm: 'Suchen oder selbst eingeben',

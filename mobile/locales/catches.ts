@@ -45,6 +45,10 @@ export const useCatchText = defineTexts('catches', {
     discardMessage: 'The draft and its photos are removed for good.',
     discardEditTitle: 'Discard your changes?',
     discardEditMessage: 'The catch stays as it was published.',
+    discardLosesPhotos_one:
+      'The catch goes back to how it was published. But if your changes have reached the server by now, the photo that you removed cannot be brought back.',
+    discardLosesPhotos_other:
+      'The catch goes back to how it was published. But if your changes have reached the server by now, the {{count}} photos that you removed cannot be brought back.',
     deleteTitle: 'Delete this catch?',
     deleteMessage: 'Its photos, likes and comments are removed for good.',
     deletionWaiting: '{{species}} is deleted from the server with the next connection.',
@@ -107,6 +111,10 @@ export const useCatchText = defineTexts('catches', {
     discardMessage: 'Der Entwurf und seine Fotos werden endgültig entfernt.',
     discardEditTitle: 'Änderungen verwerfen?',
     discardEditMessage: 'Der Fang bleibt, wie er veröffentlicht wurde.',
+    discardLosesPhotos_one:
+      'Der Fang wird wieder, wie er veröffentlicht wurde. Sind deine Änderungen aber schon auf dem Server, lässt sich das entfernte Foto nicht zurückholen.',
+    discardLosesPhotos_other:
+      'Der Fang wird wieder, wie er veröffentlicht wurde. Sind deine Änderungen aber schon auf dem Server, lassen sich die {{count}} entfernten Fotos nicht zurückholen.',
     deleteTitle: 'Diesen Fang löschen?',
     deleteMessage: 'Seine Fotos, Likes und Kommentare werden endgültig entfernt.',
     deletionWaiting: '{{species}} wird bei der nächsten Verbindung vom Server gelöscht.',

@@ -3,7 +3,7 @@ import { formatMeasure } from '@petri/contract/units';
 import { termLabel } from '@petri/contract/vocabulary';
 import { mdiAccountMultipleOutline, mdiEyeOffOutline, mdiLockOutline } from '@mdi/js';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
@@ -61,11 +61,17 @@ export function CatchLine({ id, content, timeOnly, tag }: LineProps): ReactEleme
   );
 }
 
-export function PublishedLine({ item, timeOnly }: { item: Catch; timeOnly?: boolean }): ReactElement {
+export const PublishedLine = memo(function PublishedLine({
+  item,
+  timeOnly,
+}: {
+  item: Catch;
+  timeOnly?: boolean;
+}): ReactElement {
   const t = useCatchText();
   const tag = item.status === 'hidden' && <Tag accent="red" icon={mdiEyeOffOutline} label={t('hidden')} />;
   return <CatchLine id={item.id} content={contentOf(item)} timeOnly={timeOnly} tag={tag} />;
-}
+});
 
 /** A catch in a list, as a panel of its own. */
 export function CatchRow({ item }: { item: Catch }): ReactElement {

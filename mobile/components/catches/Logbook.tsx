@@ -5,6 +5,7 @@ import { mdiFish, mdiTrashCanOutline } from '@mdi/js';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LogbookSummary } from '@/components/statistics/LogbookSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
@@ -101,14 +102,13 @@ export function Logbook({ accountId }: { accountId: string }): ReactElement {
       getItemType={(row) => ('draft' in row ? 'draft' : 'catch')}
       renderItem={({ item }) => <LogLine row={item} />}
       header={
-        (unreadable > 0 || deletions.length > 0) && (
-          <>
-            {unreadable > 0 && <Notice accent="amber" message={t('unreadable', { count: unreadable })} />}
-            {deletions.map((draft) => (
-              <DeletionNotice key={draft.id} draft={draft} />
-            ))}
-          </>
-        )
+        <>
+          <LogbookSummary />
+          {unreadable > 0 && <Notice accent="amber" message={t('unreadable', { count: unreadable })} />}
+          {deletions.map((draft) => (
+            <DeletionNotice key={draft.id} draft={draft} />
+          ))}
+        </>
       }
       empty={
         <EmptyState

@@ -47,7 +47,7 @@ function LevelPanels({ levels, gauge }: { levels: WaterLevels; gauge: string }):
       {levels.sample && <Notice accent="amber" icon={mdiFlaskOutline} message={t('sample')} />}
       <NewestLevel reading={levels.current} means={levels.monthlyMeans} now={now} />
       <LevelChart levels={levels} now={now} />
-      <MonthlyMeans means={levels.monthlyMeans} />
+      <MonthlyMeans now={now} means={levels.monthlyMeans} />
     </View>
   );
 }

@@ -8,7 +8,9 @@ import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { weatherUnits } from '@/components/weather/weatherUnits';
 import { useFormat } from '@/hooks/format';
+import { useNotation } from '@/hooks/notation';
 import { useLevelText } from '@/locales/levels';
 import { meanAt } from './levelSeries';
 
@@ -21,6 +23,7 @@ interface Props {
 export function NewestLevel({ reading, means, now }: Props): ReactElement {
   const t = useLevelText();
   const format = useFormat();
+  const { withUnit } = weatherUnits(useNotation());
   const { gaugeId, measuredAt, levelCm, waterTempC } = reading;
   const isCurrent = now - Date.parse(measuredAt) <= currentLevelHours * hourMs;
   const mean = meanAt(means, measuredAt);
@@ -56,7 +59,7 @@ export function NewestLevel({ reading, means, now }: Props): ReactElement {
       {waterTempC !== null && (
         <Row>
           <Icon path={mdiThermometerWater} size={18} color="blue" />
-          <Text>{t('temperature', { value: format.number(waterTempC, 1) })}</Text>
+          <Text>{t('temperature', { value: withUnit('waterTemperature', waterTempC) })}</Text>
         </Row>
       )}
     </Panel>

@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/format';
 import { useChartText } from '@/locales/charts';
+import { useShortList } from './useShortList';
 
 interface BarRow {
   key: string;
@@ -21,19 +21,18 @@ interface Props {
   onPress?: (key: string) => void;
 }
 
-const rowsAtFirst = 6;
-
 /** Horizontal bars in the given order, each with its label and count as text. */
 export function BarList({ rows, total, onPress }: Props): ReactElement {
   const t = useChartText();
   const format = useFormat();
-  const [expanded, setExpanded] = useState(false);
+  const [shown, toggle] = useShortList(rows);
+  const shareText = (share: number): string => (share < 0.005 ? '<1' : format.number(100 * share));
   const longest = Math.max(1, ...rows.map(({ count }) => count));
 
   return (
     <View>
-      {(expanded ? rows : rows.slice(0, rowsAtFirst)).map(({ key, label, count }) => {
-        const share = total ? t('share', { value: format.number((100 * count) / total) }) : undefined;
+      {shown.map(({ key, label, count }) => {
+        const share = total ? t('share', { value: shareText(count / total) }) : undefined;
         const spoken = [label, t('catches', { count }), share].filter(Boolean).join(', ');
         const bar = (
           <>
@@ -65,14 +64,7 @@ export function BarList({ rows, total, onPress }: Props): ReactElement {
           </View>
         );
       })}
-      {rows.length > rowsAtFirst && (
-        <Button
-          variant="ghost"
-          compact
-          label={expanded ? t('showFewer') : t('showAll', { count: rows.length })}
-          onPress={() => setExpanded(!expanded)}
-        />
-      )}
+      {toggle}
     </View>
   );
 }
@@ -82,5 +74,5 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   count: { minWidth: space.lg, textAlign: 'right' },
   track: { height: space.sm, borderRadius: radius.tag, backgroundColor: colors.field },
-  bar: { height: '100%', borderRadius: radius.tag, backgroundColor: colors.primary },
+  bar: { height: '100%', minWidth: space.xs, borderRadius: radius.tag, backgroundColor: colors.primary },
 });

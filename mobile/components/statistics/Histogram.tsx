@@ -1,91 +1,70 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { ChartCanvas } from '@/components/charts/victory';
-import { colors, space, tint, typography } from '@/constants/theme';
-import { useFormat } from '@/hooks/format';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ColumnSurface } from '@/components/charts/ColumnSurface';
+import { Stepper } from '@/components/charts/Stepper';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { radius, tint } from '@/constants/theme';
 import { useChartText } from '@/locales/charts';
+import { HistogramPlot, plotPadding } from './HistogramPlot';
 
 interface Props {
   title: string;
   counts: readonly number[];
-  /** A column's name, for a screen reader. */
   nameOf: (index: number) => string;
-  tickOf: (index: number) => string;
-  tickEvery: number;
+  ticks: readonly string[];
   onPress?: (index: number) => void;
 }
 
-const padding = { top: space.sm, right: space.xs, bottom: space.lg, left: space.xl };
-const tickLabels = {
-  fill: colors.muted,
-  fontFamily: typography.tiny.fontFamily,
-  fontSize: typography.tiny.fontSize,
-  padding: space.xs,
-};
-const columnAxis = { axis: { stroke: colors.hairline }, grid: { stroke: 'none' }, tickLabels };
-const countAxis = { axis: { stroke: 'none' }, grid: { stroke: colors.hairline }, tickLabels };
-const columnStyle = { data: { fill: colors.primary } };
-
-export function Histogram({ title, counts, nameOf, tickOf, tickEvery, onPress }: Props): ReactElement {
+/** Columns with a readout, at first of the highest. A touch counts for the nearest column that has catches. */
+export function Histogram({ title, counts, nameOf, ticks, onPress }: Props): ReactElement {
   const t = useChartText();
-  const format = useFormat();
-  const highest = Math.max(1, ...counts);
-  const spoken = counts.map((count, index) => `${nameOf(index)}, ${t('catches', { count })}`);
-  const summary = `${title}: ${spoken.filter((_, index) => counts[index]).join('; ')}`;
+  const [chosen, setChosen] = useState(-1);
+  const filled = [...counts.keys()].filter((index) => counts[index]);
+  const selected = filled.includes(chosen) ? chosen : counts.indexOf(Math.max(...counts));
+  const at = filled.indexOf(selected);
+  const nearest = (column: number): number =>
+    filled.reduce(
+      (best, index) => (Math.abs(index - column) < Math.abs(best - column) ? index : best),
+      selected,
+    );
+  const readout = (index: number): string =>
+    `${nameOf(index)}: ${t('catches', { count: counts[index] ?? 0 })}`;
+  const share = 100 / counts.length;
 
   return (
-    <View>
-      <ChartCanvas height={140} label={summary}>
-        {({ VictoryAxis, VictoryBar, VictoryChart }, size) => (
-          <VictoryChart
-            {...size}
-            padding={padding}
-            domain={{ x: [-0.5, counts.length - 0.5], y: [0, highest] }}
-          >
-            <VictoryAxis
-              crossAxis={false}
-              style={columnAxis}
-              tickValues={[...counts.keys()].filter((index) => index % tickEvery === 0)}
-              tickFormat={(index: number) => tickOf(index)}
-            />
-            <VictoryAxis
-              dependentAxis
-              offsetX={padding.left}
-              style={countAxis}
-              tickValues={[...new Set([Math.ceil(highest / 2), highest])]}
-              tickFormat={(count: number) => format.number(count)}
-            />
-            <VictoryBar
-              data={counts.map((y, x) => ({ x, y }))}
-              barWidth={(0.7 * (size.width - padding.left - padding.right)) / counts.length}
-              style={columnStyle}
-            />
-          </VictoryChart>
-        )}
-      </ChartCanvas>
-      {onPress && (
-        <View style={styles.targets}>
-          {counts.map((count, index) =>
-            count > 0 ? (
-              <Pressable
-                key={index}
-                role="button"
-                aria-label={spoken[index]}
-                onPress={() => onPress(index)}
-                style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-              />
-            ) : (
-              <View key={index} style={styles.target} />
-            ),
+    <>
+      <View>
+        <HistogramPlot counts={counts} ticks={ticks} label={`${title}. ${filled.map(readout).join('; ')}`} />
+        <View style={styles.columns}>
+          <View style={[styles.cursor, { left: `${selected * share}%`, width: `${share}%` }]} />
+          <ColumnSurface
+            columns={counts.length}
+            onTouch={(column) => setChosen(nearest(column))}
+            onTap={(column) => onPress?.(nearest(column))}
+          />
+        </View>
+      </View>
+      <Stepper
+        back={{ label: t('earlier', { title }), to: filled[at - 1] }}
+        forward={{ label: t('later', { title }), to: filled[at + 1] }}
+        onStep={setChosen}
+      >
+        <View aria-live="polite">
+          {onPress ? (
+            <Button variant="ghost" compact label={readout(selected)} onPress={() => onPress(selected)} />
+          ) : (
+            <Text variant="smallStrong" centered>
+              {readout(selected)}
+            </Text>
           )}
         </View>
-      )}
-    </View>
+      </Stepper>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  targets: { position: 'absolute', ...padding, bottom: 0, flexDirection: 'row' },
-  target: { flex: 1 },
-  pressed: { backgroundColor: tint('primary') },
+  columns: { position: 'absolute', ...plotPadding, top: 0, bottom: 0 },
+  cursor: { height: '100%', borderRadius: radius.tag, backgroundColor: tint('primary') },
 });

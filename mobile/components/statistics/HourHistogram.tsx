@@ -8,6 +8,8 @@ interface Props {
   onPress?: (hour: number) => void;
 }
 
+const ticks = Array.from({ length: 24 }, (_, hour) => (hour % 3 === 0 ? String(hour) : ''));
+
 export function HourHistogram({ counts, onPress }: Props): ReactElement {
   const t = useChartText();
   return (
@@ -15,8 +17,7 @@ export function HourHistogram({ counts, onPress }: Props): ReactElement {
       title={t('byHour')}
       counts={counts}
       nameOf={(hour) => t('hours', { from: hour, to: hour + 1 })}
-      tickOf={String}
-      tickEvery={3}
+      ticks={ticks}
       onPress={onPress}
     />
   );

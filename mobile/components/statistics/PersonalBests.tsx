@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/format';
 import { useNotation } from '@/hooks/notation';
 import { useStatisticsText } from '@/locales/statistics';
+import { useShortList } from './useShortList';
 
 /** One row for each catch that holds a best. */
 export function PersonalBests({ bests }: Pick<Figures, 'bests'>): ReactElement {
@@ -34,6 +35,8 @@ export function PersonalBests({ bests }: Pick<Figures, 'bests'>): ReactElement {
       : [length, weight].filter((row) => row !== null);
   });
 
+  const [shown, toggle] = useShortList(rows);
+
   return (
     <Panel label={t('bests')} rows={rows.length > 0}>
       {rows.length === 0 && (
@@ -41,7 +44,7 @@ export function PersonalBests({ bests }: Pick<Figures, 'bests'>): ReactElement {
           {t('noBests')}
         </Text>
       )}
-      {rows.map(({ id, species, title, measure, caughtAt }) => (
+      {shown.map(({ id, species, title, measure, caughtAt }) => (
         <ListRow
           key={id}
           title={termLabel('species', species, notation.language)}
@@ -50,6 +53,7 @@ export function PersonalBests({ bests }: Pick<Figures, 'bests'>): ReactElement {
           onPress={() => router.push(`/catch/${id}`)}
         />
       ))}
+      {toggle}
     </Panel>
   );
 }

@@ -4,6 +4,7 @@ import { formatAmount, parseDecimal, unitSymbol } from '@petri/contract/units';
 import { termLabel, type VocabularyKind } from '@petri/contract/vocabulary';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BelowTheFold } from '@/components/charts/BelowTheFold';
 import { InstrumentStrip } from '@/components/ui/InstrumentStrip';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +18,9 @@ import { FindingCard } from './FindingCard';
 import { Histogram } from './Histogram';
 import { HourHistogram } from './HourHistogram';
 import { PersonalBests } from './PersonalBests';
+
+// The months begin with the same letters in both languages.
+const monthTicks = [...'JFMAMJJASOND'];
 
 function Totals({
   figures: { total, weighed, weightKg, bySpecies, bestWaters },
@@ -33,7 +37,7 @@ function Totals({
         cells={[
           { label: t('catches'), value: format.number(total), color: 'primary' },
           { label: t('species'), value: bySpecies.length },
-          { label: t('waters'), value: bestWaters.length },
+          { label: t('waters'), value: bestWaters.length || '–' },
           {
             label: unitSymbol('weight', notation.units),
             value: weighed ? format.number(weight, weight < 100 ? 2 : 0) : '–',
@@ -88,7 +92,7 @@ export function PersonalCharts({
         )}
         {unstated > 0 && (
           <Text variant="small" color="muted">
-            {counts.length > 0 ? t('notStated', { count: unstated }) : hint}
+            {counts.length > 0 ? t('notStated', { total: format.number(unstated) }) : hint}
           </Text>
         )}
       </Panel>
@@ -103,26 +107,27 @@ export function PersonalCharts({
         <FindingCard key={index} finding={finding} />
       ))}
       {bars('species', figures.bySpecies, t('bySpecies'))}
-      <Panel label={t('byHour')}>
-        <HourHistogram
-          counts={figures.byHour}
-          onPress={(hour) => openCatches({ hour }, chartText('hours', { from: hour, to: hour + 1 }))}
-        />
-      </Panel>
-      {bars('bait', figures.byBait, t('byBait'), t('noBait'))}
-      {bars('method', figures.byMethod, t('byMethod'), t('noMethod'))}
-      {bars('waterId', waters, t('bestWaters'), t('noWater'))}
-      <Panel label={t('byMonth')}>
-        <Histogram
-          title={t('byMonth')}
-          counts={figures.byMonth}
-          nameOf={(index) => format.month(index + 1)}
-          tickOf={(index) => format.month(index + 1).charAt(0)}
-          tickEvery={1}
-          onPress={(index) => openCatches({ month: index + 1 }, format.month(index + 1))}
-        />
-      </Panel>
-      <PersonalBests bests={figures.bests} />
+      <BelowTheFold>
+        <Panel label={t('byHour')}>
+          <HourHistogram
+            counts={figures.byHour}
+            onPress={(hour) => openCatches({ hour }, chartText('hours', { from: hour, to: hour + 1 }))}
+          />
+        </Panel>
+        {bars('bait', figures.byBait, t('byBait'), t('noBait'))}
+        {bars('method', figures.byMethod, t('byMethod'), t('noMethod'))}
+        {bars('waterId', waters, t('bestWaters'), t('noWater'))}
+        <Panel label={t('byMonth')}>
+          <Histogram
+            title={t('byMonth')}
+            counts={figures.byMonth}
+            nameOf={(index) => format.month(index + 1)}
+            ticks={monthTicks}
+            onPress={(index) => openCatches({ month: index + 1 }, format.month(index + 1))}
+          />
+        </Panel>
+        <PersonalBests bests={figures.bests} />
+      </BelowTheFold>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { formatMeasure } from '@petri/contract/units';
 import { termLabel } from '@petri/contract/vocabulary';
 import { mdiExportVariant, mdiFileTableOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
+import { BelowTheFold } from '@/components/charts/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,6 +18,7 @@ import { useYearExport, useYearTotals } from '@/hooks/statistics';
 import { useChartText } from '@/locales/charts';
 import { useStatisticsText } from '@/locales/statistics';
 import { useWaitingCount } from '@/store/drafts';
+import { useShortList } from './useShortList';
 
 function SumRow({ title, totals }: { title: string; totals: YearTotal[] }): ReactElement {
   const t = useStatisticsText();
@@ -41,11 +43,13 @@ function SumRow({ title, totals }: { title: string; totals: YearTotal[] }): Reac
 function WaterTotals({ totals }: { totals: YearTotal[] }): ReactElement {
   const t = useStatisticsText();
   const { language } = useNotation();
+  const [shown, toggle] = useShortList(totals);
   return (
     <Panel label={totals[0]?.waterName ?? t('withoutWater')} rows>
-      {totals.map((row) => (
+      {shown.map((row) => (
         <SumRow key={row.species} title={termLabel('species', row.species, language)} totals={[row]} />
       ))}
+      {toggle}
     </Panel>
   );
 }
@@ -90,9 +94,11 @@ export function YearList(): ReactElement {
                 loading={exporting.isPending}
                 onPress={() => exporting.mutate(year)}
               />
-              {[...new Set(totals.map(({ waterId }) => waterId))].map((waterId) => (
-                <WaterTotals key={waterId} totals={totals.filter((row) => row.waterId === waterId)} />
-              ))}
+              <BelowTheFold>
+                {[...new Set(totals.map(({ waterId }) => waterId))].map((waterId) => (
+                  <WaterTotals key={waterId} totals={totals.filter((row) => row.waterId === waterId)} />
+                ))}
+              </BelowTheFold>{' '}
             </>
           )
         }

@@ -1,11 +1,10 @@
-import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
 import { hourMs } from '@petri/contract/berlinTime';
 import type { WeatherAtWater } from '@petri/contract/weather';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ColumnSurface } from '@/components/charts/ColumnSurface';
+import { Stepper } from '@/components/charts/Stepper';
 import { Panel } from '@/components/ui/Panel';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useWeatherText } from '@/locales/weather';
@@ -28,7 +27,6 @@ export function HourChart({ weather: { hours, sun }, scores, now }: Props): Reac
   const t = useWeatherText();
   const { amount, withUnit, reading, moment } = useWording(now);
   const [chosenTime, setChosenTime] = useState<string>();
-  const width = useRef(1);
   const lanes = useMemo(
     () =>
       hourQuantities.map((quantity) => ({
@@ -46,10 +44,8 @@ export function HourChart({ weather: { hours, sun }, scores, now }: Props): Reac
 
   const start = Date.parse(hour.time) - selected * hourMs;
   const shared = { selected, shading: lightSpans(start, start + hours.length * hourMs, sun) };
-  const select = (index: number): void =>
-    setChosenTime(hours[Math.min(hours.length - 1, Math.max(0, index))]?.time);
-  const selectTouched = ({ nativeEvent }: GestureResponderEvent): void =>
-    select(Math.floor((nativeEvent.locationX / width.current) * hours.length));
+  const select = (index: number): void => setChosenTime(hours[index]?.time);
+  const step = (to: number): number | undefined => (to in hours ? to : undefined);
 
   function rangeOf(quantity: HourQuantity, values: (number | null)[]): string {
     const known = values.filter((value) => value !== null);
@@ -63,23 +59,15 @@ export function HourChart({ weather: { hours, sun }, scores, now }: Props): Reac
 
   return (
     <Panel label={t('chart')}>
-      <Row style={styles.stepper}>
-        <IconButton
-          icon={mdiChevronLeft}
-          label={t('earlier')}
-          disabled={selected === 0}
-          onPress={() => select(selected - 1)}
-        />
-        <Text role="status" variant="figure" centered style={styles.fill}>
+      <Stepper
+        back={{ label: t('earlier'), to: step(selected - 1) }}
+        forward={{ label: t('later'), to: step(selected + 1) }}
+        onStep={select}
+      >
+        <Text role="status" variant="figure" centered>
           {moment(hour.time)}
         </Text>
-        <IconButton
-          icon={mdiChevronRight}
-          label={t('later')}
-          disabled={selected === hours.length - 1}
-          onPress={() => select(selected + 1)}
-        />
-      </Row>
+      </Stepper>
       <View style={styles.lanes}>
         <TimeAxis hours={hours} />
         {scores && (
@@ -120,15 +108,7 @@ export function HourChart({ weather: { hours, sun }, scores, now }: Props): Reac
           </ChartLane>
         ))}
         <TimeAxis hours={hours} />
-        {/* Without children of its own, a touch's locationX is measured from the chart's edge. */}
-        <View
-          testID="chart-surface"
-          style={StyleSheet.absoluteFill}
-          onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={selectTouched}
-          onResponderMove={selectTouched}
-        />
+        <ColumnSurface columns={hours.length} onTouch={select} />
       </View>
       <Text variant="caption" color="muted">
         {t('chartHint')}
@@ -138,8 +118,6 @@ export function HourChart({ weather: { hours, sun }, scores, now }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  stepper: { margin: -space.sm },
   lanes: { gap: space.sm },
   arrows: { height: space.md },
   arrow: { position: 'absolute', marginLeft: -6 },

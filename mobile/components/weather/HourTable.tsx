@@ -1,6 +1,6 @@
 import { berlinClock, hourMs } from '@petri/contract/berlinTime';
 import type { WeatherAtWater } from '@petri/contract/weather';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { memo, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
@@ -72,7 +72,11 @@ interface Props {
   now: number;
 }
 
-export function HourTable({ weather: { hours, sun }, scores, now }: Props): ReactElement {
+export const HourTable = memo(function HourTable({
+  weather: { hours, sun },
+  scores,
+  now,
+}: Props): ReactElement {
   const t = useWeatherText();
   const format = useFormat();
   const { amount, symbol, reading, day } = useWording(now);
@@ -143,7 +147,7 @@ export function HourTable({ weather: { hours, sun }, scores, now }: Props): Reac
       </View>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { gap: space.sm, padding: space.sm, paddingTop: space.between, backgroundColor: colors.field },

@@ -1,5 +1,5 @@
 import { berlinClock } from '@petri/contract/berlinTime';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
@@ -7,7 +7,11 @@ import { useFormat } from '@/hooks/format';
 import { percent } from './ChartLane';
 
 /** Marks every sixth hour, and midnight with the day that it begins. */
-export function TimeAxis({ hours }: { hours: readonly { time: string }[] }): ReactElement {
+export const TimeAxis = memo(function TimeAxis({
+  hours,
+}: {
+  hours: readonly { time: string }[];
+}): ReactElement {
   const format = useFormat();
   return (
     <View aria-hidden style={styles.axis}>
@@ -29,7 +33,7 @@ export function TimeAxis({ hours }: { hours: readonly { time: string }[] }): Rea
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   axis: { height: space.md },

@@ -2,6 +2,7 @@ import { mdiCloudOffOutline, mdiFlaskOutline } from '@mdi/js';
 import type { WeatherAtWater, WeatherHour } from '@petri/contract/weather';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BelowTheFold } from '@/components/charts/BelowTheFold';
 import { ProPrompt } from '@/components/pro/ProPrompt';
 import { InstrumentStrip } from '@/components/ui/InstrumentStrip';
 import { Notice } from '@/components/ui/Notice';
@@ -82,12 +83,14 @@ function Report({ waterId }: { waterId: string }): ReactElement {
       {current && <Conditions hour={current} now={now} />}
       {current && <Origin weather={weather} now={now} />}
       {scored && <BestTimes scores={scored} hours={weather.hours} now={now} />}
-      <HourChart weather={weather} scores={scores} now={now} />
-      <SunPanel sun={weather.sun} now={now} />
-      {current && <HourTable weather={weather} scores={scores} now={now} />}
-      <Text variant="caption" color="muted" centered>
-        {t('germanTime')}
-      </Text>
+      <BelowTheFold>
+        <HourChart weather={weather} scores={scores} now={now} />
+        <SunPanel sun={weather.sun} now={now} />
+        {current && <HourTable weather={weather} scores={scores} now={now} />}
+        <Text variant="caption" color="muted" centered>
+          {t('germanTime')}
+        </Text>
+      </BelowTheFold>
     </View>
   );
 }

@@ -1,7 +1,14 @@
 import type { Notation, UnitSystem } from '@petri/contract/units';
 
 export type WeatherQuantity =
-  'temperature' | 'precipitation' | 'wind' | 'cloud' | 'pressure' | 'pressureChange' | 'distance';
+  | 'temperature'
+  | 'waterTemperature'
+  | 'precipitation'
+  | 'wind'
+  | 'cloud'
+  | 'pressure'
+  | 'pressureChange'
+  | 'distance';
 
 interface Unit {
   symbol: string;
@@ -19,6 +26,7 @@ const inHgPerHpa = 0.02953;
 
 const units: Record<WeatherQuantity, Record<UnitSystem, Unit>> = {
   temperature: { metric: unit('°C', 0), imperial: unit('°F', 0, 1.8, 32) },
+  waterTemperature: { metric: unit('°C', 1), imperial: unit('°F', 0, 1.8, 32) },
   precipitation: { metric: unit('mm', 1), imperial: unit('in', 2, 1 / 25.4) },
   wind: { metric: unit('km/h', 0, 3.6), imperial: unit('mph', 0, 2.23694) },
   cloud: { metric: unit('%', 0), imperial: unit('%', 0) },

@@ -1,29 +1,26 @@
 import { unitSymbol } from '@petri/contract/units';
-import { mdiClockOutline, mdiHistory } from '@mdi/js';
-import { useRef, type ReactElement } from 'react';
+import { mdiHistory } from '@mdi/js';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { Text } from '@/components/ui/Text';
 import { FieldError, TextField } from '@/components/ui/TextField';
-import { colors, radius, sizes, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useOpenForm, useRecentChoices, useSaving, type OpenForm } from '@/hooks/catchForm';
 import { useFormPhotos } from '@/hooks/formPhotos';
 import { useCatchText } from '@/locales/catches';
 import { useFormText } from '@/locales/catchForm';
 import type { Basis } from '@/services/drafts/outbox';
-import { CaptureOffer } from './CaptureOffer';
 import type { FieldProps } from './fieldProps';
 import { PhotoField } from './PhotoField';
 import { SharingFields } from './SharingFields';
 import { TermField } from './TermField';
-import { TimeInput } from './TimeInput';
+import { TimeField } from './TimeField';
 import { WaterField } from './WaterField';
 
 interface Props {
@@ -42,7 +39,9 @@ function Fields({ title, basis, opened }: Props & { opened: OpenForm }): ReactEl
   const picker = useFormPhotos(opened.session);
   const recent = useRecentChoices();
   const { values, units } = opened.form;
-  const change: FieldProps['change'] = (changed) => void opened.session.change(changed);
+  const { session } = opened;
+  const change = useCallback<FieldProps['change']>((changed) => void session.change(changed), [session]);
+  const capture = values.photos.length > 0 ? picker.capture : undefined;
 
   return (
     <Screen
@@ -62,21 +61,16 @@ function Fields({ title, basis, opened }: Props & { opened: OpenForm }): ReactEl
           action={{ label: t('startOver'), onPress: () => void opened.startOver() }}
         />
       )}
-      <PhotoField
-        photos={values.photos}
-        picker={picker}
-        error={errors.photos}
-        onChange={(photos) => change({ photos })}
-      />
+      <PhotoField photos={values.photos} picker={picker} error={errors.photos} change={change} />
       <Panel rows>
         <TermField
           kind="species"
           value={values.species}
           recent={recent.species}
           error={errors.species}
-          onChange={(species) => change({ species: species ?? '' })}
+          change={change}
         />
-        <WaterField values={values} recent={recent.waters} change={change} />
+        <WaterField water={values.water} position={values.position} recent={recent.waters} change={change} />
       </Panel>
       <Row style={styles.measures}>
         {(['length', 'weight'] as const).map((quantity) => (
@@ -93,21 +87,12 @@ function Fields({ title, basis, opened }: Props & { opened: OpenForm }): ReactEl
           </View>
         ))}
       </Row>
-      <CaptureOffer capture={picker.capture} values={values} change={change} />
-      <View style={styles.time}>
-        <Text variant="label" color="muted" aria-hidden>
-          {catchText('time')}
-        </Text>
-        <Row style={styles.timeBox}>
-          <Icon path={mdiClockOutline} size={20} color="primary" />
-          <TimeInput
-            label={catchText('time')}
-            value={values.caughtAt}
-            onChange={(caughtAt) => change({ caughtAt })}
-          />
-        </Row>
-        <FieldError message={errors.caughtAt} />
-      </View>
+      <TimeField
+        caughtAt={values.caughtAt}
+        offered={capture?.takenAt ?? null}
+        error={errors.caughtAt}
+        change={change}
+      />
       <Panel rows>
         {(['bait', 'method'] as const).map((kind) => (
           <TermField
@@ -116,7 +101,7 @@ function Fields({ title, basis, opened }: Props & { opened: OpenForm }): ReactEl
             value={values[kind]}
             recent={recent[kind]}
             error={errors[kind]}
-            onChange={(chosen) => change({ [kind]: chosen })}
+            change={change}
           />
         ))}
       </Panel>
@@ -127,7 +112,13 @@ function Fields({ title, basis, opened }: Props & { opened: OpenForm }): ReactEl
         error={errors.notes}
         onChangeText={(notes) => change({ notes })}
       />
-      <SharingFields values={values} change={change} />
+      <SharingFields
+        visibility={values.visibility}
+        position={values.position}
+        spotPublic={values.spotPublic}
+        offered={capture?.position ?? null}
+        change={change}
+      />
     </Screen>
   );
 }
@@ -146,12 +137,5 @@ export function CatchForm(props: Props): ReactElement {
 const styles = StyleSheet.create({
   footer: { gap: space.sm },
   measures: { alignItems: 'flex-start', gap: space.between },
-  time: { gap: space.xs },
-  timeBox: {
-    minHeight: sizes.control,
-    paddingHorizontal: space.md,
-    borderRadius: radius.field,
-    backgroundColor: colors.field,
-  },
   fill: { flex: 1 },
 });

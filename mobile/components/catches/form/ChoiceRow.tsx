@@ -1,8 +1,11 @@
+import { mdiChevronRight } from '@mdi/js';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { ListRow } from '@/components/ui/ListRow';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
+import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useFormText } from '@/locales/catchForm';
 
@@ -22,7 +25,14 @@ export function ChoiceRow({ icon, label, value, onOpen, shortcuts, error, childr
   const t = useFormText();
   return (
     <View>
-      <ListRow icon={icon} title={label} value={value || t('choose')} onPress={onOpen} />
+      <Touchable onPress={onOpen} style={styles.row}>
+        <Icon path={icon} size={20} color="primary" />
+        <Text variant="strong">{label}</Text>
+        <Text color={value ? 'text' : 'muted'} numberOfLines={1} style={styles.value}>
+          {value || t('choose')}
+        </Text>
+        <Icon path={mdiChevronRight} size={20} />
+      </Touchable>
       {(shortcuts.length > 0 || error !== undefined) && (
         <View style={styles.below}>
           <ChipRow>
@@ -38,4 +48,15 @@ export function ChoiceRow({ icon, label, value, onOpen, shortcuts, error, childr
   );
 }
 
-const styles = StyleSheet.create({ below: { paddingHorizontal: space.md, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.between,
+    paddingHorizontal: space.md,
+  },
+  // One line, so that choosing a long name moves nothing below it.
+  value: { flex: 1, textAlign: 'right' },
+  below: { paddingHorizontal: space.md, paddingBottom: space.sm },
+});

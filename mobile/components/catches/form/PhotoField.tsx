@@ -17,35 +17,38 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, radius, sizes, space } from '@/constants/theme';
 import type { FormPhotos } from '@/hooks/formPhotos';
 import { useCatchText } from '@/locales/catches';
 import { useFormText } from '@/locales/catchForm';
-import type { DraftPhoto } from '@/services/drafts/draftFormat';
 import { CatchPhoto } from '../CatchPhoto';
+import type { FieldProps } from './fieldProps';
 
-interface Props {
-  photos: DraftPhoto[];
+interface Props extends FieldProps<'photos'> {
   picker: FormPhotos;
   error: string | undefined;
-  onChange: (photos: DraftPhoto[]) => void;
 }
 
 const { max } = catchLimits.photos;
+const sources = [
+  ['camera', mdiCameraOutline],
+  ['gallery', mdiImageOutline],
+] as const;
+const slotHeight = 60;
 
 /** Five slots in a row. The buttons below move or remove the marked photo. */
-function PhotoStrip({ photos, picker, onChange }: Props): ReactElement {
+function PhotoStrip({ photos, picker, change }: Props): ReactElement {
   const t = useFormText();
   const catchText = useCatchText();
   const [marked, setMarked] = useState(0);
   const at = Math.min(marked, photos.length - 1);
   const others = photos.filter((_, index) => index !== at);
   function moveTo(next: number): void {
-    onChange([...others.slice(0, next), ...photos.slice(at, at + 1), ...others.slice(next)]);
+    change({ photos: [...others.slice(0, next), ...photos.slice(at, at + 1), ...others.slice(next)] });
     setMarked(next);
   }
   return (
-    <View>
+    <View style={styles.stage}>
       <Row gap="xs">
         {Array.from({ length: max }, (_, index) => {
           const photo = photos[index];
@@ -93,7 +96,7 @@ function PhotoStrip({ photos, picker, onChange }: Props): ReactElement {
             icon={mdiTrashCanOutline}
             label={t('removePhoto')}
             color="red"
-            onPress={() => onChange(others)}
+            onPress={() => change({ photos: others })}
           />
         </Row>
       )}
@@ -111,31 +114,25 @@ export function PhotoField(props: Props): ReactElement {
         {count > 0 ? (
           <PhotoStrip {...props} />
         ) : (
-          <View style={styles.prompt}>
-            <Icon path={mdiCameraPlusOutline} size={32} color="primary" />
+          <View style={[styles.stage, styles.prompt]}>
+            <Icon path={mdiCameraPlusOutline} size={40} color="primary" />
             <Text variant="strong">{t('addPhotos')}</Text>
           </View>
         )}
-        {count < max && (
-          <Row>
+        <Row>
+          {sources.map(([source, icon]) => (
             <Button
+              key={source}
               compact
               variant="secondary"
-              icon={mdiCameraOutline}
-              label={t('camera')}
-              onPress={() => void picker.add('camera')}
+              icon={icon}
+              label={t(source)}
+              disabled={count >= max}
+              onPress={() => void picker.add(source)}
               style={styles.fill}
             />
-            <Button
-              compact
-              variant="secondary"
-              icon={mdiImageOutline}
-              label={t('gallery')}
-              onPress={() => void picker.add('gallery')}
-              style={styles.fill}
-            />
-          </Row>
-        )}
+          ))}
+        </Row>
       </View>
       <FieldError message={error} />
       {picker.problems.map((problem) => (
@@ -155,10 +152,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   refused: { borderColor: colors.red },
-  prompt: { alignItems: 'center', gap: space.xs, paddingTop: space.xs, paddingBottom: space.between },
+  // The same height with and without photos, so that the first one moves no field from under a thumb.
+  stage: { minHeight: slotHeight + sizes.touch },
+  prompt: { alignItems: 'center', justifyContent: 'center', gap: space.xs, paddingBottom: space.between },
   slot: {
     flex: 1,
-    aspectRatio: 1,
+    height: slotHeight,
     justifyContent: 'center',
     borderWidth: 2,
     borderColor: colors.field,

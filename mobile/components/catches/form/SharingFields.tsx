@@ -1,6 +1,13 @@
 import { visibilities } from '@petri/contract/catches';
-import { mdiClose, mdiCrosshairsGps, mdiMapMarkerOutline, mdiShareVariantOutline } from '@mdi/js';
-import { useState, type ReactElement } from 'react';
+import type { Position } from '@petri/contract/geo';
+import {
+  mdiClose,
+  mdiCrosshairsGps,
+  mdiImageOutline,
+  mdiMapMarkerOutline,
+  mdiShareVariantOutline,
+} from '@mdi/js';
+import { memo, useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
@@ -14,12 +21,22 @@ import { currentPosition } from '@/services/location';
 import { positionText } from '../positionText';
 import type { FieldProps } from './fieldProps';
 
+interface Props extends FieldProps<'visibility' | 'position' | 'spotPublic'> {
+  /** Where a gallery photo was taken. It is offered, never taken over unasked. */
+  offered: Position | null;
+}
+
 /** Who sees the catch, and where it was made. */
-export function SharingFields({ values, change }: FieldProps): ReactElement {
+export const SharingFields = memo(function SharingFields({
+  visibility,
+  position,
+  spotPublic,
+  offered,
+  change,
+}: Props): ReactElement {
   const t = useFormText();
   const catchText = useCatchText();
   const [search, setSearch] = useState<'idle' | 'running' | 'failed'>('idle');
-  const { visibility, position, spotPublic } = values;
   const obstacle = visibility === 'private' ? 'privateNeverShares' : !position && 'shareNeedsPosition';
 
   async function locate(): Promise<void> {
@@ -63,6 +80,14 @@ export function SharingFields({ values, change }: FieldProps): ReactElement {
             onPress={() => void locate()}
           />
         )}
+        {offered && offered !== position && (
+          <ListRow
+            icon={mdiImageOutline}
+            title={t('takePosition')}
+            subtitle={positionText(offered)}
+            onPress={() => change({ position: offered })}
+          />
+        )}
         <Toggle
           icon={mdiShareVariantOutline}
           label={t('shareSpot')}
@@ -78,4 +103,4 @@ export function SharingFields({ values, change }: FieldProps): ReactElement {
       </Text>
     </>
   );
-}
+});

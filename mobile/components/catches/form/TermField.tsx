@@ -1,7 +1,7 @@
 import { foldText } from '@petri/contract/folding';
 import { termLabel, termsOf, toTerm, type VocabularyKind } from '@petri/contract/vocabulary';
 import { mdiCheck, mdiFish, mdiHook, mdiPencilOutline, mdiTargetVariant } from '@mdi/js';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,16 +12,16 @@ import { useCatchText } from '@/locales/catches';
 import { useFormText } from '@/locales/catchForm';
 import { useLanguage } from '@/store/preferences';
 import { ChoiceRow } from './ChoiceRow';
+import type { FieldProps } from './fieldProps';
 
 const icons = { species: mdiFish, bait: mdiHook, method: mdiTargetVariant };
 const shortcutCount = 6;
 
-interface Props {
+interface Props extends FieldProps {
   kind: VocabularyKind;
   value: string | null;
   recent: string[];
   error?: string;
-  onChange: (value: string | null) => void;
 }
 
 function recentFirst(kind: VocabularyKind, recent: string[]): string[] {
@@ -34,7 +34,12 @@ function matches(kind: VocabularyKind, value: string, typed: string): boolean {
   return spellings.some((spelling) => foldText(spelling).includes(foldText(typed)));
 }
 
-function TermList({ kind, value, recent, onChange }: Props): ReactElement {
+function TermList({
+  kind,
+  value,
+  recent,
+  onChange,
+}: Props & { onChange: (value: string | null) => void }): ReactElement {
   const t = useFormText();
   const language = useLanguage();
   const [typed, setTyped] = useState('');
@@ -73,11 +78,12 @@ function TermList({ kind, value, recent, onChange }: Props): ReactElement {
 }
 
 /** Species, bait or method: from the vocabulary or in the angler's own words. */
-export function TermField(props: Props): ReactElement {
+export const TermField = memo(function TermField(props: Props): ReactElement {
   const t = useCatchText();
   const language = useLanguage();
   const [open, setOpen] = useState(false);
-  const { kind, value, recent, error, onChange } = props;
+  const { kind, value, recent, error, change } = props;
+  const onChange = (chosen: string | null): void => change({ [kind]: chosen });
   // The species is required, so it has shortcuts even before the first catch.
   const likely = (kind === 'species' ? recentFirst(kind, recent) : recent).slice(0, shortcutCount);
   return (
@@ -105,4 +111,4 @@ export function TermField(props: Props): ReactElement {
       </Sheet>
     </ChoiceRow>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { Position } from '@petri/contract/geo';
 import { mdiCheck, mdiCloudOffOutline, mdiCrosshairsGps, mdiWaves } from '@mdi/js';
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -88,13 +88,18 @@ function WaterList({ chosen, recent, spot, onChoose }: ListProps): ReactElement 
   );
 }
 
-export function WaterField({ values, change, recent }: FieldProps & { recent: NamedWater[] }): ReactElement {
+export const WaterField = memo(function WaterField({
+  water,
+  position,
+  change,
+  recent,
+}: FieldProps<'water' | 'position'> & { recent: NamedWater[] }): ReactElement {
   const t = useCatchText();
   const [open, setOpen] = useState(false);
   const [here, setHere] = useState<Position | null>(null);
   useEffect(() => void currentPosition({ ask: false }).then(setHere), []);
 
-  const around = useWaterChoices('', values.position ?? here, recent).waters;
+  const around = useWaterChoices('', position ?? here, recent).waters;
   const close = around.filter(({ km = Infinity }) => km <= shortcutWithinKm).slice(0, 3);
   // The last water stays first, so that no shortcut moves under a thumb when the fix arrives.
   const likely = new Map(
@@ -104,10 +109,10 @@ export function WaterField({ values, change, recent }: FieldProps & { recent: Na
     <ChoiceRow
       icon={mdiWaves}
       label={t('water')}
-      value={values.water?.name}
+      value={water?.name}
       onOpen={() => setOpen(true)}
       shortcuts={[...likely].map(([id, name]) => {
-        const selected = id === values.water?.id;
+        const selected = id === water?.id;
         return {
           key: id,
           label: name,
@@ -118,15 +123,15 @@ export function WaterField({ values, change, recent }: FieldProps & { recent: Na
     >
       <Sheet tall open={open} onClose={() => setOpen(false)} title={t('water')}>
         <WaterList
-          chosen={values.water}
+          chosen={water}
           recent={recent}
-          spot={values.position ?? here}
-          onChoose={(water) => {
-            change({ water });
+          spot={position ?? here}
+          onChoose={(chosen) => {
+            change({ water: chosen });
             setOpen(false);
           }}
         />
       </Sheet>
     </ChoiceRow>
   );
-}
+});
