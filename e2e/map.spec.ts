@@ -1,4 +1,17 @@
+import type { Locator } from '@playwright/test';
 import { expect, test } from './fixtures';
+
+const coveredNames = (map: Locator) =>
+  map.evaluate((element) => {
+    const pins = [...element.querySelectorAll('[role=button] > div')].map((pin) =>
+      pin.getBoundingClientRect(),
+    );
+    const isCovered = ({ left, right, top, bottom }: DOMRect) =>
+      pins.some((pin) => pin.left < right && pin.right > left && pin.top < bottom && pin.bottom > top);
+    return [...element.querySelectorAll('.map-label')]
+      .filter((label) => isCovered(label.getBoundingClientRect()))
+      .map((label) => label.textContent);
+  });
 
 test('a guest goes from the map to a card to the water', async ({ openAs }) => {
   const page = await openAs(null, '/waters', {
@@ -24,11 +37,11 @@ test('a guest goes from the map to a card to the water', async ({ openAs }) => {
 test('without a location the map shows Germany, and a cluster zooms in', async ({ openAs }) => {
   const page = await openAs(null, '/waters', { language: 'de' });
   const map = page.getByRole('region', { name: 'Gewässerkarte' });
-  await expect(map).toContainText('Hamburg');
-  await expect(map).toContainText('München');
-  await map
-    .getByRole('button', { name: /^\d+ Gewässer$/ })
-    .first()
-    .click();
+  const clusters = map.getByRole('button', { name: /^\d+ Gewässer$/ });
+  await expect(clusters.first()).toBeVisible();
+  await expect(map).toContainText(/Hamburg.*München/);
+  await expect.poll(() => coveredNames(map)).toEqual([]);
+  await clusters.first().click();
   await expect(map).not.toContainText(/Hamburg.*München/);
+  await expect.poll(() => coveredNames(map)).toEqual([]);
 });

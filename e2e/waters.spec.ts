@@ -1,5 +1,6 @@
 import { searchWaters } from '@petri/contract/waters';
 import { expect, goOffline, test } from './fixtures';
+import { drawPhoto } from './users';
 
 test('Acceptance 10: a water without a gauge says that it has no level data', async ({
   guestApi,
@@ -52,9 +53,29 @@ test('an angler reviews a water, edits the review and saves the water', async ({
   await page.getByRole('radio', { name: '4 of 5 stars' }).click();
   await save.click();
   await expect(page.getByRole('img', { name: '4 of 5 stars' })).toBeVisible();
+  await expect(page.getByText('4.0', { exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: 'Save Ammersee to My waters' }).click();
   await expect(page.getByRole('button', { name: /^Remove Ammersee/ })).toBeVisible();
   await page.goto('/waters?segment=saved');
   await expect(page.getByRole('button', { name: /^Ammersee Lake/ })).toBeVisible();
+});
+
+test("an added picture and a public catch's species show in the water's row", async ({
+  newUser,
+  openAs,
+  publishCatch,
+}) => {
+  const anna = await newUser();
+  const water = (await anna.api(searchWaters, { query: { q: 'Kochelsee' } })).items[0]!;
+  await publishCatch(anna, { waterId: water.id, species: 'tench' });
+  const page = await openAs(anna, `/water/${water.id}`);
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add a picture' }).click();
+  await (await chooser).setFiles({ name: 'shore.jpg', mimeType: 'image/jpeg', buffer: await drawPhoto() });
+  await expect(page.getByRole('button', { name: 'Enlarge picture' })).toBeVisible();
+
+  const guest = await openAs(null, '/waters?segment=search');
+  await guest.getByLabel('Water or town').fill('Kochelsee');
+  await expect(guest.getByRole('button', { name: /^Kochelsee Lake.*Tench/ }).locator('img')).toBeVisible();
 });

@@ -25,7 +25,8 @@ function surroundings({ lat, lng }: Position): Area {
 
 /** Grown to a grid of 64 points, so that a small move asks for nothing and the server learns no exact position. */
 function snapped(viewport: Viewport): Viewport {
-  const zoom = Math.max(0, Math.min(22, Math.round(viewport.zoom)));
+  // Rounding up would cluster for a larger map, whose pins touch each other on this one.
+  const zoom = Math.max(0, Math.min(22, Math.floor(viewport.zoom)));
   const step = 90 / 2 ** zoom;
   const down = (degrees: number, limit: number): number =>
     Math.max(-limit, Math.min(limit, Math.floor(degrees / step) * step));
@@ -68,7 +69,7 @@ export function useMapFocus(): MapFocus {
 
   async function locate(): Promise<void> {
     const position = await currentPosition();
-    if (!position) showToast(useMapText.now('noPosition'));
+    if (!position) showToast(useMapText.now('noPosition'), 'info');
     setFocus(position ? surroundings(position) : { ...germany });
   }
   return { focus, setFocus, locate };

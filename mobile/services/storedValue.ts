@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reportError } from './crashReports';
 
-interface StoredValue<Value> {
+export interface StoredValue<Value> {
   read: () => Promise<Value | null>;
   write: (value: Value) => Promise<void>;
   remove: () => Promise<void>;

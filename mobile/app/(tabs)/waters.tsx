@@ -38,7 +38,7 @@ export default function WatersScreen(): ReactElement {
       {segment === 'map' && <MapSegment />}
       {segment === 'search' && <SearchSegment />}
       {segment === 'saved' && (
-        <RequireAccount>
+        <RequireAccount message={t('savedNeedsAccount')}>
           <SavedSegment onFind={() => show('search')} />
         </RequireAccount>
       )}

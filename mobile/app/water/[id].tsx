@@ -24,7 +24,7 @@ const contents: Record<Tab, (water: WaterWithCredit) => ReactElement> = {
   overview: (water) => <Overview water={water} />,
   catches: ({ id }) => <WaterCatches waterId={id} />,
   statistics: ({ id }) => <CommunityStatistics waterId={id} />,
-  reviews: ({ id }) => <Reviews waterId={id} />,
+  reviews: (water) => <Reviews water={water} />,
   levels: (water) => <LevelsSection water={water} />,
   weather: ({ id }) => <WaterWeather waterId={id} />,
 };

@@ -2,7 +2,7 @@ import { termLabel, termsOf } from '@petri/contract/vocabulary';
 import { waterTypes } from '@petri/contract/water';
 import { mdiFish } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -47,7 +47,7 @@ export function MapFilters({ filter, onChange }: Props): ReactElement {
           {t('speciesHint')}
         </Text>
         <ScrollView>
-          <Row wrap>
+          <Row wrap style={styles.species}>
             <Chip label={t('allSpecies')} selected={!filter.species} onPress={choose} />
             {termsOf('species').map((term) => (
               <Chip
@@ -63,3 +63,5 @@ export function MapFilters({ filter, onChange }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ species: { rowGap: 0 } });

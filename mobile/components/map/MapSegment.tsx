@@ -13,6 +13,8 @@ import { MapFilters } from './MapFilters';
 import { MapStatus } from './MapStatus';
 import { PinCard } from './PinCard';
 
+const noPins: Pin[] = [];
+
 function WaterMap(): ReactElement {
   const t = useMapText();
   const { focus, setFocus, locate } = useMapFocus();
@@ -37,7 +39,7 @@ function WaterMap(): ReactElement {
       <View style={styles.map}>
         <MapCanvas
           focus={focus}
-          pins={pins.data ?? []}
+          pins={pins.data ?? noPins}
           selectedId={selected[0]?.id}
           onMove={setViewport}
           onPin={openPin}

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { FieldError } from '@/components/ui/TextField';
 import { useRequireAccount } from '@/hooks/account';
+import { useUnsentForm } from '@/hooks/unsentForm';
 import { useSaveReview } from '@/hooks/waterPage';
 import { useCommonText } from '@/locales/common';
 import { useWaterText } from '@/locales/waters';
@@ -31,6 +32,7 @@ export function ReviewSheet({
     resolver: zodResolver(saveReview.body),
     values: { stars: own?.stars ?? 0, text: own?.text ?? '' },
   });
+  const unsent = useUnsentForm(`review:${waterId}`, form);
   const { errors, isSubmitting } = form.formState;
   const starsError = useFieldMessage(errors.stars);
   const title = t(own ? 'editReview' : 'writeReview');
@@ -38,6 +40,7 @@ export function ReviewSheet({
   const submit = form.handleSubmit(async (body) => {
     try {
       await save.mutateAsync(body);
+      unsent.forget();
       setOpen(false);
       showToast(t('reviewSaved'));
     } catch (error) {
@@ -48,7 +51,7 @@ export function ReviewSheet({
   return (
     <>
       <Button
-        label={title}
+        label={unsent.wasRestored ? t('continueReview') : title}
         variant={own ? 'secondary' : 'primary'}
         onPress={() => withAccount(() => setOpen(true))}
       />

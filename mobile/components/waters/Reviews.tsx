@@ -1,24 +1,23 @@
 import { mdiDeleteOutline, mdiStarOutline } from '@mdi/js';
+import type { Water } from '@petri/contract/water';
 import type { Review } from '@petri/contract/waterPage';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AnglerLink } from '@/components/anglers/AnglerLink';
 import { ReportButton } from '@/components/moderation/ReportButton';
-import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
-import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { sizes, space } from '@/constants/theme';
+import { panelSurface, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/format';
 import { useDeleteReview, useOwnReview, useReviews } from '@/hooks/waterPage';
 import { useWaterText } from '@/locales/waters';
 import { useAccountId } from '@/store/session';
 import { confirmDeletion } from './confirmDeletion';
 import { HiddenNote } from './HiddenNote';
+import { useRatingText } from './ratingText';
 import { ReviewSheet } from './ReviewSheet';
 import { Stars } from './Stars';
 
@@ -28,22 +27,9 @@ function ReviewPanel({ review }: { review: Review }): ReactElement {
   const isOwn = useAccountId() === review.authorId;
   const { mutate, isPending } = useDeleteReview(review.waterId);
   return (
-    <Panel>
-      <Row>
-        <Touchable onPress={() => router.push(`/angler/${review.authorId}`)} style={styles.author}>
-          <Avatar angler={review.author} />
-          <View style={styles.fill}>
-            <Text variant="strong" numberOfLines={1}>
-              {review.author.displayName}
-            </Text>
-            <Row wrap>
-              <Stars value={review.stars} />
-              <Text variant="caption" color="muted">
-                {format.date(review.createdAt)}
-              </Text>
-            </Row>
-          </View>
-        </Touchable>
+    <View style={styles.review}>
+      <Row gap="xs" style={styles.byline}>
+        <AnglerLink angler={review.author} caption={format.date(review.createdAt)} />
         {isOwn ? (
           <IconButton
             icon={mdiDeleteOutline}
@@ -56,19 +42,42 @@ function ReviewPanel({ review }: { review: Review }): ReactElement {
           <ReportButton targetType="review" targetId={review.id} />
         )}
       </Row>
-      {review.text ? <Text>{review.text}</Text> : null}
+      <Stars value={review.stars} />
+      {review.text ? <Text selectable>{review.text}</Text> : null}
       <HiddenNote item={review} />
-    </Panel>
+    </View>
   );
 }
 
-export function Reviews({ waterId }: { waterId: string }): ReactElement {
+function Rating({ water }: { water: Water }): ReactElement | null {
   const t = useWaterText();
-  const own = useOwnReview(waterId);
+  const rating = useRatingText(water);
+  if (!rating) return null;
+  return (
+    <Row gap="md">
+      <Text variant="display">{rating}</Text>
+      <View>
+        <Stars value={Math.round(water.ratingAvg)} label={t('stars', { stars: rating })} />
+        <Text variant="small" color="muted">
+          {t('reviewCount', { count: water.ratingCount })}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+export function Reviews({ water }: { water: Water }): ReactElement {
+  const t = useWaterText();
+  const own = useOwnReview(water.id);
   return (
     <PagedList
-      query={useReviews(waterId)}
-      header={!own.isLoading && <ReviewSheet waterId={waterId} own={own.data} />}
+      query={useReviews(water.id)}
+      header={
+        <>
+          <Rating water={water} />
+          {!own.isLoading && <ReviewSheet waterId={water.id} own={own.data} />}
+        </>
+      }
       renderItem={({ item }) => <ReviewPanel review={item} />}
       empty={<EmptyState icon={mdiStarOutline} title={t('noReviews')} message={t('noReviewsHint')} />}
     />
@@ -76,6 +85,6 @@ export function Reviews({ waterId }: { waterId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  author: { flex: 1, minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.between },
-  fill: { flex: 1 },
+  review: { ...panelSurface, gap: space.xs, padding: space.between, paddingTop: space.sm },
+  byline: { marginRight: -space.sm },
 });

@@ -13,10 +13,10 @@ function Star({ lit, size }: { lit: boolean; size: number }): ReactElement {
   return <Icon path={lit ? mdiStar : mdiStarOutline} size={size} color={lit ? 'amber' : 'muted'} />;
 }
 
-export function Stars({ value }: { value: number }): ReactElement {
+export function Stars({ value, label }: { value: number; label?: string }): ReactElement {
   const t = useWaterText();
   return (
-    <View accessible role="img" aria-label={t('stars', { stars: value })} style={styles.row}>
+    <View accessible role="img" aria-label={label ?? t('stars', { stars: value })} style={styles.row}>
       {steps.map((step) => (
         <Star key={step} lit={step <= value} size={16} />
       ))}

@@ -11,7 +11,8 @@ export function WaterCatches({ waterId }: { waterId: string }): ReactElement {
   return (
     <PagedList
       query={useWaterCatches(waterId)}
-      renderItem={({ item }) => <CatchRow item={item} />}
+      // All rows share the water, so the angler is named in its place.
+      renderItem={({ item }) => <CatchRow item={{ ...item, waterName: item.owner.displayName }} />}
       empty={<EmptyState icon={mdiFish} title={t('noCatches')} message={t('noCatchesHint')} />}
     />
   );

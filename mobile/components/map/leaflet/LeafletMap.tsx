@@ -9,6 +9,7 @@ import { colors, sizes, space } from '@/constants/theme';
 import { useMapText } from '@/locales/map';
 import { isSelected, pinKey, type CanvasProps } from '../canvasProps';
 import { createBaseMap } from './baseMap';
+import { drawLabels } from './labels';
 import { PinMarker } from './PinMarker';
 
 const credit = 'Natural Earth · GeoNames, CC BY 4.0';
@@ -55,6 +56,18 @@ export default function LeafletMap({
     const area = L.latLngBounds([focus.south, focus.west], [focus.north, focus.east]);
     map?.fitBounds(area, { padding: [sizes.touch / 2, sizes.touch / 2], animate: false });
   }, [map, focus]);
+
+  useEffect(() => {
+    if (!map) return;
+    const layer = L.layerGroup().addTo(map);
+    const draw = (): void => drawLabels(map, pins, layer);
+    draw();
+    map.on('moveend', draw);
+    return () => {
+      map.off('moveend', draw);
+      layer.remove();
+    };
+  }, [map, pins]);
 
   return (
     <>

@@ -1,50 +1,17 @@
 import * as L from 'leaflet';
-import { colors, typography } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import outlines from './outlines.json';
 
 const toPoint = (text: string): L.LatLngTuple => text.split(',').map(Number) as L.LatLngTuple;
 const toPath = (text: string): L.LatLngTuple[] => text.split(' ').map(toPoint);
 
 /** Largest first. */
-const towns = outlines.towns.map((line) => {
+export const towns = outlines.towns.map((line) => {
   const [name = '', position = ''] = line.split('|');
   return { name, position: toPoint(position) };
 });
-const labelRoom = { x: 96, y: 44 };
-const mostLabels = 16;
 
-function townLabel(name: string, position: L.LatLngTuple): L.Marker {
-  const html = Object.assign(document.createElement('span'), {
-    textContent: `• ${name}`,
-    ariaHidden: 'true',
-  });
-  const { fontFamily, fontSize } = typography.tiny;
-  Object.assign(html.style, {
-    fontFamily,
-    fontSize: `${fontSize}px`,
-    color: colors.muted,
-    whiteSpace: 'nowrap',
-  });
-  const icon = L.divIcon({ html, className: '', iconAnchor: [3, 9] });
-  return L.marker(position, { icon, interactive: false, keyboard: false, pane: 'shadowPane' });
-}
-
-/** The largest towns in view whose names leave each other room. */
-function labelTowns(map: L.Map, labels: L.LayerGroup): void {
-  const view = map.getBounds();
-  const taken: L.Point[] = [];
-  labels.clearLayers();
-  for (const { name, position } of towns) {
-    if (!view.contains(position)) continue;
-    const point = map.latLngToContainerPoint(position);
-    if (taken.some(({ x, y }) => Math.abs(x - point.x) < labelRoom.x && Math.abs(y - point.y) < labelRoom.y))
-      continue;
-    labels.addLayer(townLabel(name, position));
-    if (taken.push(point) === mostLabels) return;
-  }
-}
-
-/** A map of land, states, large waters and towns that asks no server for anything. */
+/** A map of land, states and large waters that asks no server for anything. */
 export function createBaseMap(element: HTMLElement): L.Map {
   const map = L.map(element, {
     zoomControl: false,
@@ -76,6 +43,5 @@ export function createBaseMap(element: HTMLElement): L.Map {
     opacity: 0.6,
     interactive: false,
   }).addTo(map);
-  const labels = L.layerGroup().addTo(map);
-  return map.on('moveend', () => labelTowns(map, labels));
+  return map;
 }
