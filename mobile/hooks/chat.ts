@@ -1,9 +1,12 @@
 import type { ChatMessageInput } from '@petri/contract/chat';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { afterFrame, emptyLog, type ChatLog } from '@/services/chatLog';
+import { afterFrame, emptyLog, type ChatLog, type Outgoing } from '@/services/chatLog';
 import { queryClient } from '@/services/queryClient';
 import { onFrame, sendFrame } from '@/services/socket/socket';
+import type { StoredValue } from '@/services/storedValue';
+import { unsentAt } from '@/services/unsent';
+import { currentAccountId } from '@/store/session';
 import { refreshProfile } from './account';
 
 export interface Chat extends ChatLog {
@@ -18,10 +21,29 @@ export interface Chat extends ChatLog {
 const logKey = (groupId: string): string[] => ['chat', groupId];
 const logOf = (groupId: string): ChatLog => queryClient.getQueryData(logKey(groupId)) ?? emptyLog;
 
+// That cache may overflow or be dropped, so waiting messages are also stored by themselves.
+const outbox = (groupId: string): StoredValue<Outgoing[]> =>
+  unsentAt(currentAccountId(), `outbox:${groupId}`);
+
 function changeLog(groupId: string, change: (log: ChatLog) => ChatLog): void {
   const log = logOf(groupId);
   const changed = change(log);
-  if (changed !== log) queryClient.setQueryData(logKey(groupId), changed);
+  if (changed === log) return;
+  queryClient.setQueryData(logKey(groupId), changed);
+  if (changed.outgoing.length > 0) void outbox(groupId).write(changed.outgoing);
+  else if (log.outgoing.length > 0) void outbox(groupId).remove();
+}
+
+function sendWaiting(outgoing: Outgoing[]): void {
+  for (const { input, refusal } of outgoing) if (!refusal) sendFrame({ type: 'message', message: input });
+}
+
+async function restoreOutbox(groupId: string): Promise<void> {
+  const kept = (await outbox(groupId).read()) ?? [];
+  const known = new Set(logOf(groupId).outgoing.map(({ input }) => input.id));
+  const missing = kept.filter(({ input }) => !known.has(input.id));
+  if (missing.length > 0) changeLog(groupId, (log) => ({ ...log, outgoing: [...missing, ...log.outgoing] }));
+  sendWaiting(missing);
 }
 
 export function useClubChat(groupId: string): Chat {
@@ -36,12 +58,14 @@ export function useClubChat(groupId: string): Chat {
       const { messages, outgoing } = logOf(groupId);
       askedBefore.current = undefined;
       sendFrame({ type: 'join', groupId, afterId: hasJoined ? messages?.at(-1)?.id : undefined });
-      for (const { input, refusal } of outgoing) if (!refusal) sendFrame({ type: 'message', message: input });
+      sendWaiting(outgoing);
     }
     join();
+    void restoreOutbox(groupId);
     return onFrame((frame) => {
       changeLog(groupId, (before) => afterFrame(before, groupId, frame));
-      if (frame.type === 'ready') join();
+      if (frame.type === 'outdated') hasJoined = false;
+      if (frame.type === 'ready' || frame.type === 'outdated') join();
       if (frame.type === 'closed') setLive(false);
       if (frame.type === 'history') askedBefore.current = undefined;
       if (frame.type === 'error' && frame.code === 'not_a_member') void refreshProfile();

@@ -3,7 +3,7 @@ import { defineTexts } from '@/services/i18n';
 export const useChatText = defineTexts('chat', {
   en: {
     message: 'Message',
-    placeholder: 'Message, @ to mention',
+    placeholder: 'Message or @name',
     addPhoto: 'Add photo',
     removePhoto: 'Remove photo',
     photo: 'Photo in the chat',
@@ -12,6 +12,7 @@ export const useChatText = defineTexts('chat', {
     profile: 'Profile of {{name}}',
     empty: 'No messages yet',
     emptyHint: 'Be the first to write to your club.',
+    offlineHint: 'You can write now. It is sent once you are online.',
     older: 'Load older messages',
     connecting: 'Connecting …',
     waiting: 'Not sent yet',
@@ -19,7 +20,7 @@ export const useChatText = defineTexts('chat', {
   },
   de: {
     message: 'Nachricht',
-    placeholder: 'Nachricht, @ erwähnt',
+    placeholder: 'Nachricht oder @Name',
     addPhoto: 'Foto hinzufügen',
     removePhoto: 'Foto entfernen',
     photo: 'Foto im Chat',
@@ -28,6 +29,7 @@ export const useChatText = defineTexts('chat', {
     profile: 'Profil von {{name}}',
     empty: 'Noch keine Nachrichten',
     emptyHint: 'Schreib deinem Verein die erste Nachricht.',
+    offlineHint: 'Du kannst schon schreiben. Gesendet wird, sobald du online bist.',
     older: 'Ältere Nachrichten laden',
     connecting: 'Verbinde …',
     waiting: 'Noch nicht gesendet',

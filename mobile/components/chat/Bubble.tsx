@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PhotoSheet } from '@/components/social/PhotoSheet';
 import { Photo } from '@/components/ui/Photo';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, panelSurface, radius, space, tint } from '@/constants/theme';
@@ -13,10 +13,12 @@ interface Props {
   isOwn?: boolean;
   mentionsMe?: boolean;
   heading?: string;
+  /** Follows the text: on its line where there is room. */
+  note: string;
   children: ReactNode;
 }
 
-export function Bubble({ text, photoKey, isOwn, mentionsMe, heading, children }: Props): ReactElement {
+export function Bubble({ text, photoKey, isOwn, mentionsMe, heading, note, children }: Props): ReactElement {
   const t = useChatText();
   const [enlarged, setEnlarged] = useState<string>();
   return (
@@ -31,20 +33,19 @@ export function Bubble({ text, photoKey, isOwn, mentionsMe, heading, children }:
           <Photo photoKey={photoKey} size="card" label={t('photo')} style={styles.photo} />
         </Touchable>
       ) : null}
-      {text ? <Text selectable>{text}</Text> : null}
-      {!text && !photoKey && <Text color="muted">{t('photoGone')}</Text>}
+      <View style={styles.words}>
+        {text ? (
+          <Text selectable style={styles.text}>
+            {text}
+          </Text>
+        ) : null}
+        {!text && !photoKey && <Text color="muted">{t('photoGone')}</Text>}
+        <Text variant="caption" color="muted" style={styles.note}>
+          {note}
+        </Text>
+      </View>
       {children}
-      {enlarged ? (
-        <Sheet open title={t('photo')} onClose={() => setEnlarged(undefined)}>
-          <Photo
-            photoKey={enlarged}
-            size="full"
-            label={t('photo')}
-            contentFit="contain"
-            style={styles.large}
-          />
-        </Sheet>
-      ) : null}
+      <PhotoSheet photoKey={enlarged} title={t('photo')} onClose={() => setEnlarged(undefined)} />
     </View>
   );
 }
@@ -60,6 +61,8 @@ const styles = StyleSheet.create({
   },
   own: { alignSelf: 'flex-end', maxWidth: '85%', backgroundColor: tint('primary') },
   mention: { borderColor: colors.amber },
-  photo: { width: 190, height: 142, borderRadius: radius.panel },
-  large: { width: '100%', aspectRatio: 1 },
+  photo: { width: 200, height: 150, maxWidth: '100%', borderRadius: radius.panel },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.sm },
+  text: { flexShrink: 1, maxWidth: '100%' },
+  note: { marginLeft: 'auto' },
 });

@@ -1,9 +1,7 @@
-import { mdiChatOutline, mdiWifiOff } from '@mdi/js';
-import type { ChatMessage, ChatMessageInput } from '@petri/contract/chat';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { mdiChatOutline, mdiCloudOffOutline } from '@mdi/js';
+import type { ChatMessageInput } from '@petri/contract/chat';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
@@ -11,15 +9,10 @@ import { space } from '@/constants/theme';
 import { useClubChat } from '@/hooks/chat';
 import { useChatText } from '@/locales/chat';
 import { useCommonText } from '@/locales/common';
-import type { Outgoing } from '@/services/chatLog';
 import { useIsOnline } from '@/services/connectivity';
 import { Composer } from './Composer';
-import { MessageRow } from './MessageRow';
-import { OutgoingRow } from './OutgoingRow';
-
-type Line = ChatMessage | Outgoing;
-
-const fromBottom = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+import { MessageList } from './MessageList';
+import type { TimelineHandle } from './timelineProps';
 
 function NoMessages({ isLoaded }: { isLoaded: boolean }): ReactElement {
   const t = useChatText();
@@ -27,15 +20,21 @@ function NoMessages({ isLoaded }: { isLoaded: boolean }): ReactElement {
   const online = useIsOnline();
   if (isLoaded) return <EmptyState icon={mdiChatOutline} title={t('empty')} message={t('emptyHint')} />;
   if (online) return <Spinner />;
-  return <EmptyState icon={mdiWifiOff} title={common('noConnection')} message={common('noConnectionHint')} />;
+  return (
+    <EmptyState
+      icon={mdiCloudOffOutline}
+      accent="amber"
+      title={common('noConnection')}
+      message={t('offlineHint')}
+    />
+  );
 }
 
 export function ClubChat({ groupId }: { groupId: string }): ReactElement {
   const t = useChatText();
   const online = useIsOnline();
   const chat = useClubChat(groupId);
-  const list = useRef<FlashListRef<Line>>(null);
-  const lines: Line[] = [...(chat.messages ?? []), ...chat.outgoing];
+  const list = useRef<TimelineHandle>(null);
 
   function send(message: ChatMessageInput): void {
     chat.send(message);
@@ -45,39 +44,14 @@ export function ClubChat({ groupId }: { groupId: string }): ReactElement {
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
-        {lines.length === 0 ? (
-          <NoMessages isLoaded={chat.messages !== null} />
+        {chat.messages?.length || chat.outgoing.length ? (
+          <MessageList ref={list} chat={chat} />
         ) : (
-          <FlashList
-            ref={list}
-            data={lines}
-            keyExtractor={(line) => ('input' in line ? line.input.id : line.id)}
-            renderItem={({ item }) => (
-              <View style={styles.line}>
-                {'input' in item ? <OutgoingRow item={item} chat={chat} /> : <MessageRow message={item} />}
-              </View>
-            )}
-            maintainVisibleContentPosition={fromBottom}
-            keyboardShouldPersistTaps="handled"
-            onStartReached={chat.loadOlder}
-            ListHeaderComponent={
-              chat.hasOlder ? (
-                <View style={styles.line}>
-                  <Button
-                    compact
-                    variant="secondary"
-                    label={t('older')}
-                    disabled={!chat.isLive}
-                    onPress={chat.loadOlder}
-                  />
-                </View>
-              ) : null
-            }
-          />
+          <NoMessages isLoaded={chat.messages !== null} />
         )}
       </View>
       {online && !chat.isLive && (
-        <Text role="status" variant="caption" color="amber" centered>
+        <Text role="status" variant="caption" color="amber" centered style={styles.connecting}>
           {t('connecting')}
         </Text>
       )}
@@ -87,6 +61,6 @@ export function ClubChat({ groupId }: { groupId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  line: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  fill: { flex: 1, overflow: 'hidden' },
+  connecting: { padding: space.xs },
 });

@@ -1,9 +1,13 @@
-import { mdiAccountGroupOutline } from '@mdi/js';
+import { mdiAccountGroupOutline, mdiChevronRight } from '@mdi/js';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
+import { Icon } from '@/components/ui/Icon';
 import { RequireAccount } from '@/components/ui/RequireAccount';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, space } from '@/constants/theme';
 import { useClubText } from '@/locales/clubs';
 import { useProfile } from '@/store/session';
 import { ClubChat } from './ClubChat';
@@ -18,11 +22,13 @@ export function ClubSegment(): ReactElement {
     <RequireAccount message={t('accountHint')}>
       {profile?.clubId ? (
         <>
-          <ListRow
-            icon={mdiAccountGroupOutline}
-            title={profile.clubName ?? t('myClub')}
-            onPress={openClubs}
-          />
+          <Touchable onPress={openClubs} style={styles.club}>
+            <Icon path={mdiAccountGroupOutline} size={18} color="primary" />
+            <Text variant="smallStrong" numberOfLines={1} style={styles.name}>
+              {profile.clubName ?? t('myClub')}
+            </Text>
+            <Icon path={mdiChevronRight} size={20} />
+          </Touchable>
           <ClubChat key={profile.clubId} groupId={profile.clubId} />
         </>
       ) : (
@@ -36,3 +42,15 @@ export function ClubSegment(): ReactElement {
     </RequireAccount>
   );
 }
+
+const styles = StyleSheet.create({
+  club: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  name: { flex: 1 },
+});

@@ -3,14 +3,15 @@ import { chatMessageInput, type ChatMessageInput } from '@petri/contract/chat';
 import { readRuleMessage } from '@petri/contract/language';
 import type { Author } from '@petri/contract/profile';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
+import { useRef, useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { FieldError, TextField } from '@/components/ui/TextField';
-import { colors, radius, sizes, space } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import { useFellowMembers } from '@/hooks/clubs';
+import { useUnsentForm } from '@/hooks/unsentForm';
 import { useChatText } from '@/locales/chat';
 import { useCommonText } from '@/locales/common';
 import { errorText } from '@/services/errorText';
@@ -18,6 +19,7 @@ import type { CompressedPhoto } from '@/services/photos/photoTypes';
 import { photoProblemText, pickPhoto, uploadPhoto } from '@/services/photos/singlePhoto';
 import { randomId } from '@/services/randomId';
 import { useLanguage } from '@/store/preferences';
+import { MemberChoices } from './MemberChoices';
 
 const openMention = /(^|\s)@([^\s@]{0,30})$/;
 
@@ -30,9 +32,12 @@ export function Composer({ groupId, onSend }: Props): ReactElement {
   const t = useChatText();
   const common = useCommonText();
   const language = useLanguage();
-  const [text, setText] = useState('');
+  const field = useRef<TextInput>(null);
+  const form = useForm<{ text: string; mentioned: Author[] }>({ defaultValues: { text: '', mentioned: [] } });
+  const unsent = useUnsentForm(`chat:${groupId}`, form);
+  const [text, mentioned] = useWatch({ control: form.control, name: ['text', 'mentioned'] });
+  const setText = (next: string): void => form.setValue('text', next, { shouldDirty: true });
   const [photo, setPhoto] = useState<CompressedPhoto | null>(null);
-  const [mentioned, setMentioned] = useState<Author[]>([]);
   const [problem, setProblem] = useState<string>();
   const [isUploading, setUploading] = useState(false);
   const suggestions = useFellowMembers(groupId, openMention.exec(text)?.[2]);
@@ -40,7 +45,8 @@ export function Composer({ groupId, onSend }: Props): ReactElement {
 
   function mention(member: Author): void {
     setText(text.replace(openMention, (_, before: string) => `${before}@${member.displayName} `));
-    setMentioned([...mentioned.filter(({ id }) => id !== member.id), member]);
+    form.setValue('mentioned', [...mentioned.filter(({ id }) => id !== member.id), member]);
+    field.current?.focus();
   }
 
   async function send(): Promise<void> {
@@ -57,28 +63,16 @@ export function Composer({ groupId, onSend }: Props): ReactElement {
     setProblem(error?.issues[0] && readRuleMessage(error.issues[0].message, language));
     if (!data) return;
     onSend(data);
-    setText('');
+    unsent.forget();
     setPhoto(null);
-    setMentioned([]);
   }
 
   return (
     <View style={styles.bar}>
-      {suggestions.length > 0 && (
-        <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.suggestions}>
-          {suggestions.map((member) => (
-            <Chip
-              key={member.id}
-              role="button"
-              label={`@${member.displayName}`}
-              onPress={() => mention(member)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      <MemberChoices members={suggestions} onChoose={mention} />
       {photo && (
         <Row>
-          <Image source={{ uri: photo.uri }} style={styles.preview} />
+          <Image alt="" accessibilityLabel="" source={{ uri: photo.uri }} style={styles.preview} />
           <IconButton
             icon={mdiClose}
             label={t('removePhoto')}
@@ -88,7 +82,7 @@ export function Composer({ groupId, onSend }: Props): ReactElement {
         </Row>
       )}
       <FieldError message={problem} />
-      <Row gap="sm">
+      <Row gap="sm" style={styles.controls}>
         <IconButton
           icon={mdiImageOutline}
           label={t('addPhoto')}
@@ -97,6 +91,7 @@ export function Composer({ groupId, onSend }: Props): ReactElement {
         />
         <View style={styles.field}>
           <TextField
+            ref={field}
             label={t('message')}
             hideLabel
             placeholder={t('placeholder')}
@@ -104,7 +99,6 @@ export function Composer({ groupId, onSend }: Props): ReactElement {
             readOnly={isUploading}
             value={text}
             onChangeText={setText}
-            style={styles.input}
           />
         </View>
         <IconButton
@@ -122,14 +116,13 @@ export function Composer({ groupId, onSend }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: {
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.gutter,
     paddingTop: space.sm,
     paddingBottom: space.md,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  suggestions: { gap: space.sm },
+  controls: { alignItems: 'flex-end', marginLeft: -space.between },
   preview: { width: 64, height: 64, borderRadius: radius.panel },
   field: { flex: 1 },
-  input: { minHeight: sizes.control, maxHeight: 120 },
 });

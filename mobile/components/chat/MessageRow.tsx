@@ -13,12 +13,18 @@ import { useCommonText } from '@/locales/common';
 import { useAccountId } from '@/store/session';
 import { Bubble } from './Bubble';
 
-export function MessageRow({ message }: { message: ChatMessage }): ReactElement {
+interface Props {
+  message: ChatMessage;
+  /** The message above is by the same sender, who is not named again. */
+  continues: boolean;
+}
+
+export function MessageRow({ message, continues }: Props): ReactElement {
   const t = useChatText();
   const common = useCommonText();
   const format = useFormat();
   const accountId = useAccountId();
-  const { sender, sentAt } = message;
+  const { sender } = message;
   const isOwn = message.senderId === accountId;
   const name = sender?.displayName ?? common('deletedUser');
 
@@ -28,37 +34,42 @@ export function MessageRow({ message }: { message: ChatMessage }): ReactElement 
       photoKey={message.photoKey}
       isOwn={isOwn}
       mentionsMe={message.mentionIds.some((id) => id === accountId)}
-      heading={isOwn ? undefined : name}
+      heading={isOwn || continues ? undefined : name}
+      note={format.time(message.sentAt)}
     >
       {message.status === 'hidden' && (
         <Text variant="caption" color="amber">
           {t('hidden', { reason: message.hiddenReason ?? '' })}
         </Text>
       )}
-      <Text variant="caption" color="muted">
-        {format.day(sentAt)}, {format.time(sentAt)}
-      </Text>
     </Bubble>
   );
   if (isOwn) return bubble;
   return (
     <View style={styles.row}>
-      <Touchable
-        role="link"
-        aria-label={t('profile', { name })}
-        disabled={!sender}
-        onPress={() => router.push(`/angler/${message.senderId}`)}
-        style={styles.avatar}
-      >
-        <Avatar angler={sender} size={36} />
-      </Touchable>
+      {continues ? (
+        <View style={styles.sender} />
+      ) : (
+        <Touchable
+          role="link"
+          aria-label={t('profile', { name })}
+          disabled={!sender}
+          onPress={() => router.push(`/angler/${message.senderId}`)}
+          style={styles.sender}
+        >
+          <Avatar angler={sender} size={36} />
+        </Touchable>
+      )}
       {bubble}
-      <ReportButton targetType="message" targetId={message.id} />
+      <View style={styles.report}>
+        <ReportButton targetType="message" targetId={message.id} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
-  avatar: { width: sizes.touch, height: sizes.touch, justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  sender: { width: sizes.touch },
+  report: { marginLeft: 'auto', marginRight: -space.between, marginBottom: -space.xs },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
 import type { Chat } from '@/hooks/chat';
 import { useChatText } from '@/locales/chat';
@@ -19,10 +18,7 @@ export function OutgoingRow({
   const t = useChatText();
   const common = useCommonText();
   return (
-    <Bubble text={input.text} photoKey={input.photoKey} isOwn>
-      <Text variant="caption" color="muted">
-        {t('waiting')}
-      </Text>
+    <Bubble text={input.text} photoKey={input.photoKey} isOwn note={t('waiting')}>
       <FieldError message={refusal} />
       {refusal ? (
         <Row wrap>
