@@ -13,6 +13,7 @@ import type { Subject } from '../platform/subject';
 import { searchTowns } from '../towns/towns';
 import { changeProfile } from './editing';
 import { loadAngler } from './reading';
+import { addSampleHomes } from './samples';
 import { findAnglers } from './search';
 import { follows } from './tables';
 
@@ -46,4 +47,5 @@ export const anglersSubject: Subject = {
     });
   },
   photoAccess: (_context, { purpose }) => Promise.resolve(purpose === 'avatar'),
+  demo: addSampleHomes,
 };
