@@ -1,8 +1,8 @@
-import { followAngler } from '@petri/contract/anglers';
+import { editProfile, followAngler, listTowns } from '@petri/contract/anglers';
 import { getCatch } from '@petri/contract/catches';
 import { likeCatch } from '@petri/contract/social';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from './fixtures';
+import { expect, goOffline, test } from './fixtures';
 
 test('Acceptance 1: an empty feed leads to Angler search, and following fills it', async ({
   newUser,
@@ -66,4 +66,50 @@ test('an angler changes name and home town', async ({ newUser, openAs }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('heading', { name: 'Anna Havel' })).toBeVisible();
   await expect(page.getByText('Potsdam, Brandenburg')).toBeVisible();
+});
+
+test('the feed is readable offline, and its comment button leads to the field', async ({
+  newUser,
+  openAs,
+  publishCatch,
+}) => {
+  const [anna, ben] = [await newUser(), await newUser('Ben')];
+  await publishCatch(ben, { notes: 'By the old lock' });
+  await anna.api(followAngler, { params: { id: ben.id } });
+  const page = await openAs(anna, '/feed');
+  await page.getByRole('button', { name: 'Comment, 0' }).click();
+  await expect(page.getByRole('textbox', { name: 'Write a comment' })).toBeFocused();
+  await expect(page.getByRole('textbox', { name: 'Write a comment' })).toBeInViewport();
+
+  await page.goBack();
+  const entry = page.getByRole('link', { name: /Pike.*By the old lock/ });
+  await expect(entry.locator('img')).toBeVisible();
+  await goOffline(page);
+  await page.reload();
+  await expect(entry.locator('img')).toBeVisible();
+});
+
+test('Nearby lists anglers by the distance between towns, and falls back to the home town', async ({
+  newUser,
+  openAs,
+}) => {
+  const mark = randomUUID().slice(0, 8);
+  async function livingIn(town: string) {
+    const user = await newUser(`${mark} ${town}`);
+    const [home] = (await user.api(listTowns, { query: { q: town } })).items;
+    user.profile = await user.api(editProfile, { body: { homeTownId: home!.id } });
+    return user;
+  }
+  const anna = await livingIn('Passau');
+  for (const town of ['Rostock', 'Stralsund', 'Regen']) await livingIn(town);
+  async function nearby(options = {}) {
+    const page = await openAs(anna, '/anglers', options);
+    await page.getByRole('textbox', { name: 'Name' }).fill(mark);
+    await page.getByRole('button', { name: 'Nearby' }).click();
+    return page.getByRole('link', { name: mark });
+  }
+
+  const inStralsund = { permissions: ['geolocation'], geolocation: { latitude: 54.31, longitude: 13.08 } };
+  await expect(await nearby(inStralsund)).toHaveText([/Stralsund · same town/, /Rostock · about \d\d km/]);
+  await expect(await nearby()).toHaveText([/Regen · about \d\d km/]);
 });

@@ -18,6 +18,7 @@ import { currentPosition } from '@/services/location';
 import { queryClient } from '@/services/queryClient';
 import { updateProfile } from '@/store/session';
 import { usePagedQuery, type PagedQuery } from './paging';
+import { coarse } from './waterSearch';
 
 const unsaved = { persist: false };
 
@@ -48,7 +49,7 @@ export function useRoughPosition(enabled: boolean): UseQueryResult<Position | nu
     queryKey: ['roughPosition'],
     async queryFn() {
       const fix = await currentPosition();
-      return fix && { lat: Number(fix.lat.toFixed(2)), lng: Number(fix.lng.toFixed(2)) };
+      return fix && coarse(fix);
     },
     enabled,
     networkMode: 'always',

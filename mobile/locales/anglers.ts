@@ -5,6 +5,7 @@ export const useAnglerText = defineTexts('anglers', {
     profile: 'Profile',
     find: 'Find anglers',
     name: 'Name',
+    nameHint: 'Search by name',
     nearby: 'Nearby',
     locating: 'Locating',
     noPosition:
@@ -29,6 +30,8 @@ export const useAnglerText = defineTexts('anglers', {
     homeHint: 'Others see the town, never your position. Towns: GeoNames, CC BY 4.0.',
     removeTown: 'Remove home town',
     noTown: 'No town of this name. Try the next larger one.',
+    chooseClub: 'Choose your club',
+    unsaved: 'Your changes from last time are not saved yet.',
     saved: 'Profile saved',
     discardTitle: 'Discard your changes?',
     discard: 'Discard',
@@ -37,6 +40,7 @@ export const useAnglerText = defineTexts('anglers', {
     profile: 'Profil',
     find: 'Angler finden',
     name: 'Name',
+    nameHint: 'Nach Namen suchen',
     nearby: 'In der Nähe',
     locating: 'Standort wird gesucht',
     noPosition:
@@ -61,6 +65,8 @@ export const useAnglerText = defineTexts('anglers', {
     homeHint: 'Andere sehen den Ort, nie deinen Standort. Orte: GeoNames, CC BY 4.0.',
     removeTown: 'Heimatort entfernen',
     noTown: 'Kein Ort mit diesem Namen. Versuche den nächstgrößeren.',
+    chooseClub: 'Wähle deinen Verein',
+    unsaved: 'Deine Änderungen vom letzten Mal sind noch nicht gespeichert.',
     saved: 'Profil gespeichert',
     discardTitle: 'Änderungen verwerfen?',
     discard: 'Verwerfen',

@@ -19,7 +19,7 @@ export function AnglerLink({ angler, caption }: { angler: Author | null; caption
           {angler?.displayName ?? t('deletedUser')}
         </Text>
         {caption !== undefined && (
-          <Text variant="caption" color="muted" numberOfLines={3}>
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {caption}
           </Text>
         )}

@@ -1,5 +1,5 @@
 import type { Angler } from '@petri/contract/anglers';
-import { mdiAccountGroupOutline, mdiFish, mdiMapMarkerOutline } from '@mdi/js';
+import { mdiAccountGroupOutline, mdiFish, mdiPencilOutline } from '@mdi/js';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,38 +10,68 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Panel } from '@/components/ui/Panel';
+import { Row } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useAnglerCatches } from '@/hooks/catches';
 import { useAnglerText } from '@/locales/anglers';
 import { FollowButton } from './FollowButton';
 
-export function AnglerProfile({ angler, isOwn }: { angler: Angler; isOwn: boolean }): ReactElement {
+interface Props {
+  angler: Angler;
+  isOwn: boolean;
+}
+
+function Introduction({ angler, isOwn }: Props): ReactElement {
   const t = useAnglerText();
-  const catches = useAnglerCatches(angler.id);
+  return (
+    <>
+      <Row gap="md">
+        <Avatar angler={angler} size={72} />
+        <View style={styles.facts}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {angler.displayName}
+          </Text>
+          {angler.homeRegion !== null && (
+            <Text variant="small" color="muted">
+              {angler.homeRegion}
+            </Text>
+          )}
+          <Row>
+            <Tag accent="primary" icon={mdiFish} label={t('catchCount', { count: angler.catchCount })} />
+          </Row>
+        </View>
+      </Row>
+      {isOwn ? (
+        <Button
+          variant="secondary"
+          icon={mdiPencilOutline}
+          label={t('edit')}
+          onPress={() => router.push('/profile/edit')}
+        />
+      ) : (
+        <FollowButton angler={angler} />
+      )}
+      {(isOwn || angler.clubName !== null) && (
+        <Panel rows>
+          <ListRow
+            icon={mdiAccountGroupOutline}
+            title={angler.clubName ?? t('chooseClub')}
+            onPress={() => router.push(isOwn ? '/clubs' : `/club/${angler.clubId}`)}
+          />
+        </Panel>
+      )}
+    </>
+  );
+}
+
+export function AnglerProfile({ angler, isOwn }: Props): ReactElement {
+  const t = useAnglerText();
   return (
     <PagedList
-      query={catches}
-      header={
-        <>
-          <View style={styles.portrait}>
-            <Avatar angler={angler} size={88} />
-            <Text role="heading" aria-level={2} variant="title" centered>
-              {angler.displayName}
-            </Text>
-          </View>
-          <Panel rows>
-            <ListRow icon={mdiFish} title={t('catchCount', { count: angler.catchCount })} />
-            {angler.homeRegion !== null && <ListRow icon={mdiMapMarkerOutline} title={angler.homeRegion} />}
-            {angler.clubName !== null && <ListRow icon={mdiAccountGroupOutline} title={angler.clubName} />}
-          </Panel>
-          {isOwn ? (
-            <Button variant="secondary" label={t('edit')} onPress={() => router.push('/profile/edit')} />
-          ) : (
-            <FollowButton angler={angler} />
-          )}
-        </>
-      }
+      query={useAnglerCatches(angler.id)}
+      header={<Introduction angler={angler} isOwn={isOwn} />}
       empty={
         <EmptyState
           icon={mdiFish}
@@ -54,4 +84,4 @@ export function AnglerProfile({ angler, isOwn }: { angler: Angler; isOwn: boolea
   );
 }
 
-const styles = StyleSheet.create({ portrait: { alignItems: 'center', gap: space.sm } });
+const styles = StyleSheet.create({ facts: { flex: 1, gap: space.xs } });

@@ -20,10 +20,11 @@ function Result({ angler }: { angler: FoundAngler }): ReactElement {
   const t = useAnglerText();
   const km = angler.distanceKm;
   const distance = km !== null && (km === 0 ? t('sameTown') : t('away', { km }));
-  const facts = [angler.homeRegion, distance || t('catchCount', { count: angler.catchCount })];
+  const town = angler.homeRegion?.split(',')[0];
+  const facts = [town, distance || t('catchCount', { count: angler.catchCount })];
   return (
     <Row style={styles.result}>
-      <AnglerLink angler={angler} caption={facts.filter(Boolean).join('\n')} />
+      <AnglerLink angler={angler} caption={facts.filter(Boolean).join(' · ')} />
       <FollowButton key={angler.id} angler={angler} compact />
     </Row>
   );
@@ -44,7 +45,7 @@ export function AnglerSearch(): ReactElement {
   return (
     <>
       <View style={styles.controls}>
-        <SearchField label={t('name')} value={name} onChangeText={setName} />
+        <SearchField label={t('name')} placeholder={t('nameHint')} value={name} onChangeText={setName} />
         <Row>
           <Chip
             icon={mdiCrosshairsGps}
@@ -74,5 +75,5 @@ export function AnglerSearch(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: space.sm, paddingHorizontal: space.gutter },
-  result: { ...panelSurface, padding: space.between },
+  result: { ...panelSurface, paddingVertical: space.sm, paddingLeft: space.between, paddingRight: space.sm },
 });

@@ -1,6 +1,6 @@
 import type { HomeTown } from '@petri/contract/anglers';
 import { mdiClose, mdiMapMarkerOutline } from '@mdi/js';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -13,10 +13,13 @@ import { useAnglerText } from '@/locales/anglers';
 
 interface Props {
   chosen: string | null;
+  typed: string;
+  error: string | undefined;
+  onType: (text: string) => void;
   onChange: (town: HomeTown | null) => void;
 }
 
-function Matches({ typed, onChange }: { typed: string } & Pick<Props, 'onChange'>): ReactElement {
+function Matches({ typed, onChange }: Pick<Props, 'typed' | 'onChange'>): ReactElement {
   const t = useAnglerText();
   return (
     <QueryView query={useTowns(useDebounced(typed))}>
@@ -35,9 +38,8 @@ function Matches({ typed, onChange }: { typed: string } & Pick<Props, 'onChange'
   );
 }
 
-export function HomeTownField({ chosen, onChange }: Props): ReactElement {
+export function HomeTownField({ chosen, typed, error, onType, onChange }: Props): ReactElement {
   const t = useAnglerText();
-  const [typed, setTyped] = useState('');
   if (chosen !== null) {
     const remove = <IconButton icon={mdiClose} label={t('removeTown')} onPress={() => onChange(null)} />;
     return (
@@ -53,7 +55,8 @@ export function HomeTownField({ chosen, onChange }: Props): ReactElement {
         hint={t('homeHint')}
         icon={mdiMapMarkerOutline}
         value={typed}
-        onChangeText={setTyped}
+        error={error}
+        onChangeText={onType}
         maxLength={60}
         autoCorrect={false}
       />

@@ -1,20 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { editProfile } from '@petri/contract/anglers';
+import { ruleMessage } from '@petri/contract/language';
 import type { Profile } from '@petri/contract/profile';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
 import { AccountNotices } from '@/components/moderation/AccountNotices';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { FormField, showServerErrors } from '@/components/ui/FormField';
+import { FormField, showServerErrors, useFieldMessage } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { space } from '@/constants/theme';
 import { saveProfile } from '@/hooks/anglers';
+import { useUnsentForm } from '@/hooks/unsentForm';
 import { useAnglerText } from '@/locales/anglers';
 import { useCommonText } from '@/locales/common';
 import { errorText } from '@/services/errorText';
@@ -24,17 +27,31 @@ import { confirm, showToast } from '@/store/overlays';
 import { HomeTownField } from './HomeTownField';
 
 const changed = { shouldDirty: true };
+const chooseTown = ruleMessage({ en: 'Choose a town from the list.', de: 'Wähle einen Ort aus der Liste.' });
+const rules = editProfile.body.extend({
+  homeName: z.string().nullable(),
+  typedTown: z.string().trim().max(0, chooseTown),
+});
 
 export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
   const t = useAnglerText();
   const common = useCommonText();
-  const [home, setHome] = useState(profile.homeRegion);
   const form = useForm({
-    resolver: zodResolver(editProfile.body),
-    defaultValues: { displayName: profile.displayName, avatarKey: profile.avatarKey },
+    resolver: zodResolver(rules),
+    defaultValues: {
+      displayName: profile.displayName,
+      avatarKey: profile.avatarKey,
+      homeName: profile.homeRegion,
+      typedTown: '',
+    },
   });
   const { errors, isDirty, isSubmitting } = form.formState;
-  const avatarKey = useWatch({ control: form.control, name: 'avatarKey' }) ?? null;
+  const unsent = useUnsentForm('profile', form);
+  const [avatarKey = null, homeName, typedTown] = useWatch({
+    control: form.control,
+    name: ['avatarKey', 'homeName', 'typedTown'],
+  });
+  const townError = useFieldMessage(errors.typedTown);
   const photo = useMutation({
     async mutationFn() {
       const picked = await pickPhoto('gallery');
@@ -42,9 +59,10 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
     },
     meta: { ownErrors: true },
   });
-  const save = form.handleSubmit(async (values) => {
+  const save = form.handleSubmit(async ({ displayName, avatarKey, homeTownId }) => {
     try {
-      await saveProfile(values);
+      await saveProfile({ displayName, avatarKey, homeTownId });
+      unsent.forget();
       showToast(t('saved'));
       goBack();
     } catch (error) {
@@ -52,11 +70,10 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
     }
   });
   async function leave(): Promise<void> {
-    if (
-      !isDirty ||
-      (await confirm({ title: t('discardTitle'), confirmLabel: t('discard'), destructive: true }))
-    )
-      goBack();
+    const question = { title: t('discardTitle'), confirmLabel: t('discard'), destructive: true };
+    if (isDirty && !(await confirm(question))) return;
+    unsent.forget();
+    goBack();
   }
 
   return (
@@ -72,6 +89,7 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
       }
     >
       <AccountNotices />
+      {unsent.wasRestored && <Notice message={t('unsaved')} />}
       <Row gap="md">
         <Avatar angler={{ displayName: profile.displayName, avatarKey }} size={88} />
         <View style={styles.photoActions}>
@@ -99,9 +117,13 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactElement {
       <Notice accent="red" message={(errors.root ?? errors.avatarKey ?? errors.homeTownId)?.message} />
       <FormField control={form.control} name="displayName" label={t('name')} autoComplete="nickname" />
       <HomeTownField
-        chosen={home}
+        chosen={homeName}
+        typed={typedTown}
+        error={townError}
+        onType={(text) => form.setValue('typedTown', text, changed)}
         onChange={(town) => {
-          setHome(town?.name ?? null);
+          form.setValue('typedTown', '', { ...changed, shouldValidate: true });
+          form.setValue('homeName', town?.name ?? null, changed);
           form.setValue('homeTownId', town?.id ?? null, changed);
         }}
       />

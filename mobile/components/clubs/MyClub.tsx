@@ -12,7 +12,13 @@ export function MyClub({ id, name }: { id: string; name: string }): ReactElement
   return (
     <Panel label={t('myClub')} rows>
       <ListRow icon={mdiChatOutline} title={name} onPress={() => router.push(`/club/${id}`)} />
-      <ListRow icon={mdiLogout} title={t('leave')} danger onPress={() => membership.mutate('leave')} />
+      <ListRow
+        icon={mdiLogout}
+        title={t('leave')}
+        danger
+        right={<></>}
+        onPress={() => membership.mutate('leave')}
+      />
     </Panel>
   );
 }

@@ -9,7 +9,7 @@ import { FormField, showServerErrors } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { refreshForum } from '@/hooks/forum';
-import { useUnsentPost } from '@/hooks/unsentPost';
+import { useUnsentForm } from '@/hooks/unsentForm';
 import { useForumText } from '@/locales/forum';
 import { api } from '@/services/api';
 
@@ -19,11 +19,11 @@ export function ThreadForm({ category }: { category: ForumCategory }): ReactElem
     resolver: zodResolver(openThread.body),
     defaultValues: { category, title: '', text: '' },
   });
-  const unsent = useUnsentPost(category, form);
+  const unsent = useUnsentForm(`thread:${category}`, form);
   const submit = form.handleSubmit(async (thread) => {
     try {
       const { id } = await api(openThread, { body: { ...thread, id: unsent.idFor(thread) } });
-      unsent.sent();
+      unsent.forget();
       void refreshForum();
       router.replace(`/forum/thread/${id}`);
     } catch (error) {

@@ -13,6 +13,7 @@ import { useCommonText } from '@/locales/common';
 import { api } from '@/services/api';
 import { reportError } from '@/services/crashReports';
 import { forgetDrafts } from '@/services/drafts/accountDrafts';
+import { forgetUnsent } from '@/services/unsent';
 import { confirm, showToast } from '@/store/overlays';
 import { useProfile, endSession } from '@/store/session';
 
@@ -33,7 +34,7 @@ export function DeleteAccountForm(): ReactElement {
       return showServerErrors(form, error);
     }
     await endSession();
-    await forgetDrafts(profile.id).catch(reportError);
+    await Promise.all([forgetDrafts(profile.id), forgetUnsent(profile.id)]).catch(reportError);
     router.dismissTo('/waters');
     showToast(t('deleted'));
   });

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space, type ColorName } from '@/constants/theme';
+import { useFormat } from '@/hooks/format';
 
 interface Props {
   icon: string;
@@ -14,11 +15,12 @@ interface Props {
 }
 
 export function CountButton({ icon, label, count, color = 'muted', onPress }: Props): ReactElement {
+  const format = useFormat();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon path={icon} color={color} />
       <Text variant="smallStrong" color={color}>
-        {count}
+        {format.number(count)}
       </Text>
     </Touchable>
   );

@@ -1,7 +1,8 @@
 import { mdiLockOpenVariantOutline, mdiLockOutline } from '@mdi/js';
-import type { ForumThread } from '@petri/contract/forum';
+import type { ForumPost, ForumThread } from '@petri/contract/forum';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { PostPanel } from '@/components/forum/PostPanel';
 import { ReplyBar } from '@/components/forum/ReplyBar';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,9 +10,10 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
-import { usePosts, useThread, useThreadLock } from '@/hooks/forum';
+import { refreshForum, usePosts, useThread, useThreadLock } from '@/hooks/forum';
 import { useForumText } from '@/locales/forum';
 import { isRefusal } from '@/services/apiError';
+import { showToast } from '@/store/overlays';
 import { useProfile } from '@/store/session';
 
 function LockButton({ thread }: { thread: ForumThread }): ReactElement | null {
@@ -35,6 +37,13 @@ export default function ThreadScreen(): ReactElement {
   const { data, error } = useThread(id);
   const thread = isRefusal(error) ? undefined : data;
   const posts = usePosts(id);
+  const list = useRef<FlashListRef<ForumPost>>(null);
+  async function showReply(): Promise<void> {
+    showToast(t('replySent'));
+    await refreshForum();
+    // The list needs a frame to take the new post in.
+    if (!posts.hasNextPage) requestAnimationFrame(() => list.current?.scrollToEnd());
+  }
   return (
     <Screen
       scroll={false}
@@ -44,7 +53,7 @@ export default function ThreadScreen(): ReactElement {
           right={thread && <LockButton thread={thread} />}
         />
       }
-      footer={thread && <ReplyBar thread={thread} />}
+      footer={thread && <ReplyBar thread={thread} onSent={() => void showReply()} />}
     >
       <PagedList
         query={posts}
