@@ -84,7 +84,7 @@ export const changePassword = defineRoute({
   body: z.object({ password, newPassword }),
 });
 
-export const signInOptions = z.object({
+const signInOptions = z.object({
   providers: z.array(z.object({ id: z.string(), label: z.string() })),
   resetByMail: z.boolean(),
   /** Whom to ask for a reset link, in the operator's words. */

@@ -16,7 +16,7 @@ export function AuthFrame({
   children,
 }: {
   title: string;
-  lead: string;
+  lead?: string;
   children: ReactNode;
 }): ReactElement {
   const t = useSignInText();
@@ -33,9 +33,11 @@ export function AuthFrame({
         <Text role="heading" variant="title" centered style={styles.title}>
           {title}
         </Text>
-        <Text color="muted" centered>
-          {lead}
-        </Text>
+        {lead ? (
+          <Text color="muted" centered>
+            {lead}
+          </Text>
+        ) : null}
       </View>
       <View style={styles.form}>{children}</View>
     </Screen>
