@@ -1,6 +1,15 @@
--- The feed finds its page in these two indexes alone.
 drop index catches_owner_id_created_at_id_index;
 drop index catches_created_at_id_owner_id_index;
+drop index catches_public_by_species;
+
+alter table catches
+  add column local_hour smallint not null
+    generated always as (date_part('hour', caught_at at time zone 'Europe/Berlin')) stored,
+  add column local_month smallint not null
+    generated always as (date_part('year', caught_at at time zone 'Europe/Berlin') * 12
+      + date_part('month', caught_at at time zone 'Europe/Berlin') - 1) stored;
+
+-- The feed finds its page in these two indexes alone.
 create index catches_offered_by_owner on catches (owner_id, created_at, id)
   where status = 'published' and visibility <> 'private';
 create index catches_offered_by_time on catches (created_at, id, owner_id)
@@ -11,9 +20,8 @@ drop index users_home_lat_home_lng_index;
 create index users_by_home on users (home_lat, home_lng, catch_count, id);
 create index users_by_catch_count on users (catch_count, id, folded_name);
 
--- Water search now runs in the server's memory, and the map's filter on water_species.
+-- Water search runs in the server's memory.
 drop index waters_folded_trigrams;
-drop index catches_public_by_species;
 
 create table water_species (
   water_id uuid not null,

@@ -14,6 +14,8 @@ import { catchVisibleTo } from './visibility';
 
 const viewerId = sql.placeholder('viewerId');
 
+const { localHour: _hour, localMonth: _month, ...shownColumns } = getTableColumns(catches);
+
 const spot = (coordinate: SQLWrapper): SQL<number | null> =>
   sql`case when ${catches.spotPublic} or ${catches.ownerId} = ${viewerId} then ${coordinate} end`;
 
@@ -36,7 +38,7 @@ export function catchReader(name: string, { where, orderBy }: CatchQuery): Catch
   const read = prepared(name, (db) =>
     db
       .select({
-        ...getTableColumns(catches),
+        ...shownColumns,
         owner: authorColumns,
         waterName: sql<string | null>`(select name from waters where waters.id = ${catches.waterId})`,
         lat: spot(catches.lat),

@@ -1,5 +1,6 @@
+import { berlinZone } from '@petri/contract/berlinTime';
 import { visibilities } from '@petri/contract/catches';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -8,6 +9,7 @@ import {
   index,
   integer,
   pgTable,
+  smallint,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -15,6 +17,8 @@ import { owningUser } from '../accounts/userColumns';
 import { instant } from '../platform/database/columns';
 import { waters } from '../waters/tables';
 
+const localPart = (part: string): SQL =>
+  sql.raw(`date_part('${part}', caught_at at time zone '${berlinZone}')`);
 const offered = sql`status = 'published' and visibility <> 'private'`;
 
 export const catches = pgTable(
@@ -43,6 +47,12 @@ export const catches = pgTable(
     commentCount: integer().notNull().default(0),
     revision: bigint({ mode: 'number' }).notNull().default(0),
     createdAt: instant().notNull(),
+    /** In Germany. Stored, because converting thousands of times is most of the work of statistics. */
+    localHour: smallint().notNull().generatedAlwaysAs(localPart('hour')),
+    /** The year times 12, plus the month from 0. */
+    localMonth: smallint()
+      .notNull()
+      .generatedAlwaysAs(sql`${localPart('year')} * 12 + ${localPart('month')} - 1`),
   },
   (table) => [
     index().on(table.ownerId, table.caughtAt, table.id),

@@ -51,6 +51,7 @@ export const parts: Record<string, Part> = {
   catches: {
     owner: catches.ownerId,
     order: byTime(catches),
+    without: [catches.localHour, catches.localMonth],
     names: { waterName: nameIn(waters, catches.waterId) },
   },
   photos: photosPart,

@@ -8,8 +8,9 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { catches } from '../catches/tables';
 import { perApp, type AppContext } from '../platform/context';
+import { isoTime } from '../platform/database/columns';
 import { orNotFound } from '../platform/errors';
-import { roundWeight, selected, selectionValues, wallTime } from './selection';
+import { roundWeight, selected, selectionValues } from './selection';
 
 const speciesWithHours = 5;
 
@@ -35,25 +36,22 @@ interface Counted {
 function holders(column: 'length_cm' | 'weight_kg'): SQL {
   const value = sql.raw(column);
   return sql`(select distinct on (species) species,
-      json_build_object('id', id, 'value', ${value},
-        'caughtAt', to_char(caught_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) as best
+      json_build_object('id', id, 'value', ${value}, 'caughtAt', ${isoTime(sql`caught_at`)}) as best
     from mine where ${value} = any(array(select ${value} from kinds))
     order by species, ${value} desc, caught_at, id)`;
 }
 
 const counted = sql<Counted>`(
   with mine as materialized (
-    select id, species, bait, method, water_id, length_cm, weight_kg, caught_at, ${wallTime} as wall
+    select id, species, bait, method, water_id, length_cm, weight_kg, caught_at, local_hour, local_month
     from ${catches} where ${selected}
   ), kinds as materialized (
     select species, count(*), count(weight_kg) as weighed, coalesce(sum(weight_kg), 0) as weight_sum,
       max(length_cm) as length_cm, max(weight_kg) as weight_kg
     from mine group by species
   ), grouped as (
-    select species, hour, date_part('year', start) * 12 + date_part('month', start) - 1 as month,
-      bait, method, water_id as "waterId", count(*)
-    from (select *, date_part('hour', wall) as hour, date_trunc('month', wall) as start from mine) timed
-    group by grouping sets ((species, hour), start, bait, method, water_id)
+    select species, local_hour as hour, local_month as month, bait, method, water_id as "waterId", count(*)
+    from mine group by grouping sets ((species, local_hour), local_month, bait, method, water_id)
   )
   select json_build_object(
     'groups', (select json_agg(named order by count desc, "waterName", coalesce(bait, method) collate "C")

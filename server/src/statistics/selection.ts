@@ -1,10 +1,8 @@
-import { berlinInstant, berlinZone, dayMs } from '@petri/contract/berlinTime';
+import { berlinInstant, dayMs } from '@petri/contract/berlinTime';
 import type { CatchSelection } from '@petri/contract/statistics';
 import { toTerm } from '@petri/contract/vocabulary';
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import { catches } from '../catches/tables';
-
-export const wallTime = sql`(${catches.caughtAt} at time zone ${sql.raw(`'${berlinZone}'`)})`;
 
 export const ownPublished = sql`${catches.ownerId} = ${sql.placeholder('ownerId')} and ${catches.status} = 'published'`;
 
@@ -22,8 +20,8 @@ export const selected = sql`${ownPublished}
   and ${matches(catches.waterId, 'waterId', 'uuid')}
   and ${matches(catches.bait, 'bait', 'text')}
   and ${matches(catches.method, 'method', 'text')}
-  and ${matches(sql`date_part('hour', ${wallTime})`, 'hour', 'integer')}
-  and ${matches(sql`date_part('month', ${wallTime})`, 'month', 'integer')}`;
+  and ${matches(catches.localHour, 'hour', 'integer')}
+  and ${matches(sql`${catches.localMonth} % 12 + 1`, 'month', 'integer')}`;
 
 export function selectionValues(
   ownerId: string,

@@ -9,10 +9,10 @@ import { count, desc, eq, sql } from 'drizzle-orm';
 import { catches } from '../catches/tables';
 import { perApp, type AppContext } from '../platform/context';
 import { waters } from '../waters/tables';
-import { ownPublished, roundWeight, selected, selectionValues, wallTime } from './selection';
+import { ownPublished, roundWeight, selected, selectionValues } from './selection';
 
 const statements = perApp(({ db }) => {
-  const year = sql<number>`date_part('year', ${wallTime})`;
+  const year = sql<number>`${catches.localMonth} / 12`;
   const { waterId, species, caughtAt, lengthCm, weightKg, method, bait } = catches;
   return {
     years: db
