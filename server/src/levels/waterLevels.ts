@@ -2,21 +2,21 @@ import { dayMs } from '@petri/contract/berlinTime';
 import { levelChartDays, type WaterLevels } from '@petri/contract/levels';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { perApp, type AppContext } from '../platform/context';
+import { isoTime } from '../platform/database/columns';
+import { literal } from '../platform/database/prepared';
 import { orNotFound } from '../platform/errors';
 import { waters } from '../waters/tables';
 
 /** A point for every two hours, which is about one a pixel on a phone. */
-const chartPoints = sql.raw('360');
+const chartPoints = literal(360);
 
-function readingJson(temperature: SQL): SQL {
-  return sql`json_build_object(
-    'gaugeId', gauge_id,
-    'measuredAt', to_char(measured_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-    'levelCm', level_cm,
-    'waterTempC', ${temperature})`;
+function readingColumns(temperature: SQL): SQL {
+  return sql`gauge_id as "gaugeId", ${isoTime(sql`measured_at`)} as "measuredAt", level_cm as "levelCm",
+    ${temperature} as "waterTempC"`;
 }
 
 const levelsOfWater = sql`gauge_readings where gauge_id = waters.gauge_id and level_cm is not null`;
+const recentLevels = sql`${levelsOfWater} and measured_at >= ${sql.placeholder('since')}`;
 
 // Temperature is measured less often than the level, so the newest level takes a recent one.
 const recentTemperature = sql`(
@@ -29,18 +29,16 @@ const levelsQuery = perApp(({ db }) =>
   db
     .select({
       current: sql<WaterLevels['current']>`(
-        select ${readingJson(recentTemperature)}
-        from (select * from ${levelsOfWater} order by measured_at desc limit 1) newest)`,
-      readings: sql<WaterLevels['readings']>`(
-        select coalesce(json_agg(${readingJson(sql`water_temp_c`)} order by measured_at), '[]')
-        from (
-          select distinct on (part) *
-          from (
-            select *, ntile(${chartPoints}) over (order by measured_at) as part
-            from ${levelsOfWater} and measured_at >= ${sql.placeholder('since')}
-          ) recent
-          order by part, measured_at desc
-        ) thinned)`,
+        select row_to_json(reading) from (
+          select ${readingColumns(recentTemperature)}
+          from (select * from ${levelsOfWater} order by measured_at desc limit 1) newest) reading)`,
+      // Counted from the newest, every reading is kept at which a new point begins.
+      readings: sql<WaterLevels['readings']>`array_to_json(array(
+        select thinned from (
+          select ${readingColumns(sql`water_temp_c`)}
+          from (select *, row_number() over (order by measured_at desc) - 1 as place from ${recentLevels}) numbered
+          where place * ${chartPoints} % (select count(*) from ${recentLevels}) < ${chartPoints}
+          order by place desc) thinned))`,
       monthlyMeans: sql<WaterLevels['monthlyMeans']>`(
         select coalesce(json_agg(json_build_object('gaugeId', gauge_id, 'month', month,
           'meanLevelCm', mean_level_cm, 'firstYear', first_year, 'lastYear', last_year) order by month), '[]')

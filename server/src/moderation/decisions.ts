@@ -5,20 +5,46 @@ import { users } from '../accounts/tables';
 import { chatMessages } from '../chat/tables';
 import { deletePhotos } from '../media/attachments';
 import type { AppContext } from '../platform/context';
+import { isoTime } from '../platform/database/columns';
 import type { Database } from '../platform/database/database';
-import { beyond, placeOf, toPage } from '../platform/database/paging';
+import { beyond, readPage } from '../platform/database/paging';
+import { prepared } from '../platform/database/prepared';
 import { orNotFound } from '../platform/errors';
 import { languageOf, type Router } from '../platform/http/router';
 import { reloadChatsWith } from './outdatedChats';
 import { reportsOn } from './reporting';
 import { reports } from './tables';
-import { readContent, setHidden } from './targets';
+import { setHidden, withContent } from './targets';
 
 const neutralName = 'Angler';
 const reasonsShown = 10;
 
 const reportsOfCase = sql`reports peer where peer.target_id = reports.target_id
   and peer.target_type = reports.target_type and peer.state = reports.state`;
+
+// The newest report on a target stands for its case.
+const readCases = prepared('moderation_cases', (db) =>
+  db
+    .select({
+      id: reports.id,
+      targetType: reports.targetType,
+      targetId: reports.targetId,
+      createdAt: isoTime(reports.createdAt),
+      reportCount: sql<number>`(select count(*)::integer from ${reportsOfCase})`,
+      reasons: sql<string[]>`array(
+        select peer.reason from ${reportsOfCase} order by peer.created_at desc limit ${reasonsShown})`,
+    })
+    .from(reports)
+    .where(
+      and(
+        eq(reports.state, sql.placeholder('state')),
+        beyond(reports.createdAt, reports.id, 'newest'),
+        sql`not exists (select from ${reportsOfCase} and (peer.created_at, peer.id) > (reports.created_at, reports.id))`,
+      ),
+    )
+    .orderBy(desc(reports.createdAt), desc(reports.id))
+    .limit(sql.placeholder('limit')),
+);
 
 async function closeReports(tx: Database, target: Target, state: 'actioned' | 'dismissed'): Promise<void> {
   const closed = await tx
@@ -39,38 +65,11 @@ async function resetProfile(tx: Database, id: string, profileResetReason: string
 }
 
 export function decisionRoutes(router: Router, { db }: AppContext): void {
-  router.handle(listCases, async ({ query, request }) => {
-    // The newest report on a target stands for its case.
-    const rows = await db
-      .select({
-        id: reports.id,
-        targetType: reports.targetType,
-        targetId: reports.targetId,
-        createdAt: reports.createdAt,
-        reportCount: sql<number>`(select count(*)::integer from ${reportsOfCase})`,
-        reasons: sql<
-          string[]
-        >`array(select peer.reason from ${reportsOfCase} order by peer.created_at desc limit ${reasonsShown})`,
-      })
-      .from(reports)
-      .where(
-        and(
-          eq(reports.state, query.state),
-          beyond(reports.createdAt, reports.id, 'newest', placeOf(query.cursor)),
-          sql`not exists (select from ${reportsOfCase} and (peer.created_at, peer.id) > (reports.created_at, reports.id))`,
-        ),
-      )
-      .orderBy(desc(reports.createdAt), desc(reports.id))
-      .limit(query.limit + 1);
-    const cases = await Promise.all(
-      rows.map(async (row) => ({
-        ...row,
-        createdAt: row.createdAt.toISOString(),
-        content: await readContent(db, row, languageOf(request)),
-      })),
-    );
-    return toPage(cases, query.limit, (item) => item.createdAt);
-  });
+  router.handle(listCases, ({ query, request }) =>
+    readPage(query, 'createdAt', async (place) =>
+      withContent(db, await readCases(db, { ...place, state: query.state }), languageOf(request)),
+    ),
+  );
 
   router.handle(hideContent, ({ body }) =>
     db.transaction(async (tx) => {

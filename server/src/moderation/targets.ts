@@ -96,26 +96,38 @@ export async function lockVisible(
   return rows[0];
 }
 
-export async function readContent(
-  db: Database,
-  { targetType, targetId }: Target,
-  language: Language,
-): Promise<Content | null> {
-  const kind = kinds[targetType];
+type StoredContent = Content & { id: string; terms: [VocabularyKind, string | null][] };
+
+async function readOfType(db: Database, type: TargetType, ids: string[]): Promise<StoredContent[]> {
+  const kind = kinds[type];
   const threadId = kind.threadId ?? sql`null::uuid`;
-  const { rows } = await db.execute<Content & { terms: [VocabularyKind, string | null][] }>(sql`
-    select ${kind.text} as text, ${kind.photoKeys ?? sql`'{}'::text[]`} as "photoKeys",
+  const { rows } = await db.execute<StoredContent>(sql`
+    select id, ${kind.text} as text, ${kind.photoKeys ?? sql`'{}'::text[]`} as "photoKeys",
       ${kind.terms ?? sql`'{}'::text[]`} as terms,
-      ${statusOf(targetType)} as status, ${reasonOf(targetType)} as "hiddenReason", ${threadId} as "threadId",
+      ${statusOf(type)} as status, ${reasonOf(type)} as "hiddenReason", ${threadId} as "threadId",
       exists (select from forum_threads where id = ${threadId} and status = 'locked') as "threadLocked",
       (select json_build_object('id', writer_id, 'displayName', name, 'avatarKey', avatar, 'bannedUntil', ban)
        from (select id, display_name, avatar_key, banned_until from users) as writers (writer_id, name, avatar, ban)
        where writer_id = ${kind.authorId}) as author
-    from ${sql.identifier(kind.table)} where id = ${targetId}`);
-  if (!rows[0]) return null;
-  const { terms, text, ...content } = rows[0];
-  const labels = terms.map(([vocabulary, key]) => key && termLabel(vocabulary, key, language));
-  return { ...content, text: [...labels, text].filter(Boolean).join(' · ') };
+    from ${sql.identifier(kind.table)} where id = any (${sql.param(ids)}::uuid[])`);
+  return rows;
+}
+
+/** Adds what each target holds, or null where it was deleted, in one query a type. */
+export async function withContent<Item extends Target>(
+  db: Database,
+  targets: Item[],
+  language: Language,
+): Promise<(Item & { content: Content | null })[]> {
+  const contents = new Map<string, Content>();
+  for (const type of new Set(targets.map(({ targetType }) => targetType))) {
+    const ids = targets.flatMap(({ targetType, targetId }) => (targetType === type ? targetId : []));
+    for (const { id, terms, text, ...content } of await readOfType(db, type, ids)) {
+      const labels = terms.map(([vocabulary, key]) => key && termLabel(vocabulary, key, language));
+      contents.set(type + id, { ...content, text: [...labels, text].filter(Boolean).join(' · ') });
+    }
+  }
+  return targets.map((item) => ({ ...item, content: contents.get(item.targetType + item.targetId) ?? null }));
 }
 
 /** Hidden without a reason means that a review is pending. Profiles have no status. */
