@@ -17,5 +17,9 @@ await build({
 import { createRequire as requireFrom } from 'node:module';
 const require = requireFrom(import.meta.url);`,
   },
+  // Node keeps the whole source in memory, at two bytes a character if a comment is not ASCII. Names stay, for stack traces.
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'linked',
   logLevel: 'warning',
 });
