@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { useTestApp } from '../../testing/testApp';
+import { users } from '../accounts/tables';
+import { townById } from '../towns/towns';
 
 const app = useTestApp();
 
@@ -34,4 +36,29 @@ test("an avatar is public until it is removed, and never another user's photo", 
   await app.ok('GET', `/media/${avatarKey}`);
   await app.ok('PATCH', '/me', { as, body: { avatarKey: null } });
   expect((await app.request('GET', `/media/${avatarKey}`)).status).toBe(404);
+});
+
+test('pages of a search run from the best match on, without a gap where its tiers meet', async () => {
+  const as = await app.createUser();
+  // From the centre of Kassel to 0, 5, 20, 60 and 140 km north of it.
+  const [town] = (await app.ok('GET', '/towns?q=Kassel')).items;
+  const { lat, lng } = townById(town.id)!;
+  const names = ['Zett Eins', 'Zett Zwei', 'Der Zett', 'Die Zett', 'Das Zett'];
+  await app.db.insert(users).values(
+    [0, 5, 20, 60, 140].map((km, at) => ({
+      displayName: names[at],
+      foldedName: names[at].toLowerCase(),
+      catchCount: [1, 0, 9, 8, 7][at],
+      homeLat: lat + km / 111.2,
+      homeLng: lng,
+      createdAt: app.clock.now(),
+    })),
+  );
+  async function all(query: string, cursor = '0') {
+    const { items, nextCursor } = await app.ok('GET', `/anglers?${query}&limit=3&cursor=${cursor}`, { as });
+    return [...items.map((item) => item.displayName), ...(nextCursor ? await all(query, nextCursor) : [])];
+  }
+  expect(await all('q=zett')).toEqual(names);
+  expect(await all(`lat=${lat}&lng=${lng}`)).toEqual(names.slice(0, 4));
+  expect(await all(`q=di&lat=${lat}&lng=${lng}`)).toEqual(['Die Zett']);
 });

@@ -8,6 +8,7 @@ import { users } from '../accounts/tables';
 import { catches } from '../catches/tables';
 import { setCatchHidden } from '../catches/writing';
 import { serverValues } from '../platform/tables';
+import { speciesStamps, waterSpecies } from '../waters/tables';
 import { catchPatternOf } from '../weather/catchPattern';
 import { catchCounts } from './tables';
 
@@ -107,9 +108,8 @@ async function served(waterId?: string, species = '') {
 async function expectRecount(waterIds: string[], now: number) {
   const start = new Date(now);
   start.setUTCFullYear(start.getUTCFullYear() - 3);
-  const all = (await app.db.select().from(catches)).filter(
-    (row) => row.status === 'published' && row.caughtAt >= start,
-  );
+  const published = (await app.db.select().from(catches)).filter((row) => row.status === 'published');
+  const all = published.filter((row) => row.caughtAt >= start);
   for (const waterId of [...waterIds, undefined]) {
     const here = all.filter((row) => !waterId || row.waterId === waterId);
     for (const species of waterId ? [undefined, 'pike'] : ['pike', 'zander']) {
@@ -117,6 +117,11 @@ async function expectRecount(waterIds: string[], now: number) {
       expect(await served(waterId, species)).toEqual(recount(rows, waterId, species));
     }
     if (!waterId) continue;
+    const open = published.filter((row) => row.waterId === waterId && row.visibility === 'public');
+    const { items } = await app.ok('GET', `/waters/${waterId}/species`);
+    expect(Object.fromEntries(items.map(({ key, count }) => [key, count]))).toEqual(
+      tally(open.map(({ species }) => (species === 'Nessie' ? null : species))),
+    );
     const pattern = await catchPatternOf(app.context, waterId);
     expect(pattern?.byMonth).toEqual(here.length < 10 ? undefined : bins(here, monthFormat, 1, 12));
   }
@@ -180,7 +185,7 @@ test('after any changes, every figure equals a recount of the catches', async ()
         await expectRecount(waterIds, now);
       }
       await db.delete(users).where(inArray(users.id, owners));
-      expect(await db.$count(catchCounts)).toBe(0);
+      for (const table of [catchCounts, waterSpecies, speciesStamps]) expect(await db.$count(table)).toBe(0);
     },
   );
   await fc.assert(property, { seed: 3, numRuns: 6, endOnFailure: true });
