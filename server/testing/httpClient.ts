@@ -19,12 +19,31 @@ export function apiAt(origin: () => string) {
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const gaveJson = response.headers.get('content-type')?.startsWith('application/json');
-    return { status: response.status, body: gaveJson ? JSON.parse(bytes.toString()) : bytes };
+    const { status, headers } = response;
+    return { status, headers, body: gaveJson ? JSON.parse(bytes.toString()) : bytes };
   };
 }
 
 export async function registerAt(request: ReturnType<typeof apiAt>) {
   const account = { email: `${randomUUID()}@example.org`, password: randomUUID(), displayName: 'Sample' };
   const { token, profile } = (await request('POST', '/auth/register', { body: account })).body;
-  return { id: profile.id as string, email: account.email, token: token as string };
+  return {
+    id: profile.id as string,
+    email: account.email,
+    password: account.password,
+    token: token as string,
+  };
+}
+
+export type Account = Awaited<ReturnType<typeof registerAt>>;
+
+/** The calls to one server process. `ok` expects success and gives the body. */
+export function httpClient(origin: string) {
+  const request = apiAt(() => origin);
+  const ok = async (...[method, path, options]: Parameters<typeof request>) => {
+    const { status, body } = await request(method, path, options);
+    if (status >= 300) throw new Error(`${method} ${path} answered ${status}: ${JSON.stringify(body)}`);
+    return body;
+  };
+  return { request, ok, register: () => registerAt(request) };
 }

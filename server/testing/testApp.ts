@@ -5,7 +5,6 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import sharp from 'sharp';
 import { afterAll, beforeAll, expect, inject } from 'vitest';
 import { openSession } from '../src/accounts/sessions';
 import { users } from '../src/accounts/tables';
@@ -18,6 +17,9 @@ import { createLog } from '../src/platform/log';
 import { waters } from '../src/waters/tables';
 import { memoryEngine } from './memoryEngine';
 import { createPostgresDatabase, postgresUrl } from './postgres';
+import { photoForm, testPhoto } from './testPhoto';
+
+export { photoForm, testPhoto };
 
 export interface TestUser {
   id: string;
@@ -29,18 +31,6 @@ interface RequestOptions {
   as?: { token: string } | null;
   body?: unknown;
   headers?: Record<string, string>;
-}
-
-export function testPhoto(width = 32, height = 24, background = 'teal') {
-  return sharp({ create: { width, height, channels: 3, background } })
-    .jpeg()
-    .toBuffer();
-}
-
-export function photoForm(bytes: Uint8Array, field = 'file') {
-  const form = new FormData();
-  form.set(field, new Blob([bytes]), 'photo.jpg');
-  return form;
 }
 
 /** Starts at a fixed time and moves a millisecond with each reading, so that order is never a tie. */
