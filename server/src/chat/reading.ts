@@ -1,5 +1,5 @@
 import { chatLimits, type ChatMessage } from '@petri/contract/chat';
-import { and, asc, desc, eq, getTableColumns, gt, lt, or, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gt, lt, or, sql, type SQL } from 'drizzle-orm';
 import { authorColumns } from '../accounts/profiles';
 import type { Viewer } from '../accounts/sessions';
 import { users } from '../accounts/tables';
@@ -7,7 +7,7 @@ import { notBlocked } from '../moderation/notBlocked';
 import type { Database } from '../platform/database/database';
 import { chatMessages } from './tables';
 
-/** The one rule for who reads a message and sees its photo, among the members of its club. */
+/** The rule for who reads a message and sees its photo, among the members of its club. */
 function messageVisibleTo(viewerId: string): SQL | undefined {
   return and(
     or(eq(chatMessages.status, 'visible'), eq(chatMessages.senderId, viewerId)),
@@ -15,18 +15,12 @@ function messageVisibleTo(viewerId: string): SQL | undefined {
   );
 }
 
-async function read(
-  db: Database,
-  viewer: Viewer,
-  range: SQL | undefined,
-  order: SQL,
-): Promise<ChatMessage[]> {
-  if (!viewer.clubId) return [];
+async function readWhere(db: Database, where: SQL | undefined, order: SQL): Promise<ChatMessage[]> {
   const rows = await db
     .select({ ...getTableColumns(chatMessages), sender: authorColumns })
     .from(chatMessages)
     .leftJoin(users, eq(users.id, chatMessages.senderId))
-    .where(and(eq(chatMessages.clubId, viewer.clubId), range, messageVisibleTo(viewer.id)))
+    .where(where)
     .orderBy(order)
     .limit(chatLimits.page + 1);
   return rows.map(({ clubId, sentAt, ...row }) => ({
@@ -36,9 +30,43 @@ async function read(
   }));
 }
 
+async function read(
+  db: Database,
+  viewer: Viewer,
+  range: SQL | undefined,
+  order: SQL,
+): Promise<ChatMessage[]> {
+  if (!viewer.clubId) return [];
+  return readWhere(
+    db,
+    and(eq(chatMessages.clubId, viewer.clubId), range, messageVisibleTo(viewer.id)),
+    order,
+  );
+}
+
 /** The next few messages of the viewer's club. More than a page means that others may follow. */
 export function messagesAfter(db: Database, viewer: Viewer, sequence: number): Promise<ChatMessage[]> {
-  return read(db, viewer, gt(chatMessages.sequence, sequence), asc(chatMessages.sequence));
+  // Catching up takes a while, and what is said after the viewer left or signed out is not theirs.
+  const isStillThere = sql`exists (select from sessions join users member on member.id = sessions.user_id
+    where sessions.id = ${viewer.sessionId} and member.club_id = ${viewer.clubId})`;
+  return read(db, viewer, and(gt(chatMessages.sequence, sequence), isStillThere), asc(chatMessages.sequence));
+}
+
+/** One message for a whole club, with `messageVisibleTo` as a test that needs no query for each member. */
+export async function messageForClub(
+  db: Database,
+  clubId: string,
+  sequence: number,
+): Promise<{ message: ChatMessage; isVisibleTo(memberId: string): boolean } | undefined> {
+  const place = and(eq(chatMessages.clubId, clubId), eq(chatMessages.sequence, sequence));
+  const [message] = await readWhere(db, place, asc(chatMessages.sequence));
+  if (!message) return undefined;
+  const { senderId, status } = message;
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select blocked_id as id from blocks where blocker_id = ${senderId}
+    union all select blocker_id from blocks where blocked_id = ${senderId}`);
+  const blocked = new Set(rows.map(({ id }) => id));
+  return { message, isVisibleTo: (id) => id === senderId || (status === 'visible' && !blocked.has(id)) };
 }
 
 export async function messageById(

@@ -4,14 +4,16 @@ import type { Viewer } from '../accounts/sessions';
 import { notAMember } from '../clubs/notAMember';
 import { perApp, type AppContext } from '../platform/context';
 import { orNotFound } from '../platform/errors';
+import { eventsMissed } from '../platform/events';
 import { assertNotBanned } from '../platform/http/guard';
-import { PeerGroups, type Peer } from '../socket/peer';
-import { messageById, messagesAfter, pageBefore, sequenceOf } from './reading';
+import { encodeFrame, PeerGroups, type Peer } from '../socket/peer';
+import { messageById, messageForClub, messagesAfter, pageBefore, sequenceOf } from './reading';
 import { messagePosted, postMessage } from './writing';
 
 type ChatFrame = Extract<ClientFrame, { type: 'join' | 'history' | 'message' }>;
 
 interface Seat {
+  userId: string;
   groupId: string;
   /** The sequence of the last message delivered. */
   delivered: number;
@@ -24,9 +26,34 @@ class ChatRooms {
   private readonly deliverNew = (viewer: Viewer, peer: Peer): Promise<void> => this.deliver(peer, viewer);
 
   constructor(private readonly context: AppContext) {
-    context.events.on(messagePosted, ({ clubId }) =>
-      this.byGroup.of(clubId).forEach((peer) => this.refresh(peer)),
-    );
+    context.events.on(messagePosted, ({ clubId, sequence }) => this.spread(clubId, sequence));
+    // The lost events may have taken back a message that is on a screen.
+    context.events.on(eventsMissed, () => {
+      for (const peer of this.byGroup.all()) peer.send({ type: 'outdated' });
+    });
+  }
+
+  /**
+   * Reads a new message once for all sockets, without asking for their sessions. That is safe because events
+   * come in the order of their commits: whoever lost access before the message has a `refresh` ahead of it.
+   */
+  private spread(clubId: string, sequence: number): void {
+    const read = async (): Promise<(userId: string) => Buffer | undefined> => {
+      const found = await messageForClub(this.context.db, clubId, sequence);
+      const frame = found && encodeFrame({ type: 'message', message: found.message });
+      return (userId) => (found?.isVisibleTo(userId) ? frame : undefined);
+    };
+    let reading: ReturnType<typeof read> | undefined;
+    for (const peer of this.byGroup.of(clubId)) {
+      peer.inTurn(async () => {
+        const seat = this.seats.get(peer);
+        if (seat?.groupId !== clubId || sequence <= seat.delivered) return;
+        if (sequence !== seat.delivered + 1) return peer.asViewer(this.deliverNew);
+        const frame = (await (reading ??= read()))(seat.userId);
+        if (frame) peer.sendEncoded(frame);
+        seat.delivered = sequence;
+      });
+    }
   }
 
   /** Checks the socket's session and membership again, and delivers what is new. */
@@ -66,7 +93,7 @@ class ChatRooms {
       delivered = page.messages.at(-1)?.sequence ?? 0;
     }
     this.unseat(peer);
-    this.seats.set(peer, { groupId, delivered });
+    this.seats.set(peer, { userId: viewer.id, groupId, delivered });
     this.byGroup.add(groupId, peer);
     await this.deliver(peer, viewer);
     peer.send({ type: 'join', groupId });

@@ -14,7 +14,7 @@ import { publish, type Event } from '../platform/events';
 import { spend, type RateLimit } from '../platform/rateLimit';
 import { chatMessages } from './tables';
 
-export const messagePosted: Event<{ clubId: string }> = { name: 'chat.posted' };
+export const messagePosted: Event<{ clubId: string; sequence: number }> = { name: 'chat.posted' };
 
 const messagesPerUser: RateLimit = { name: 'chat', max: 120, windowMs: minuteMs };
 
@@ -67,7 +67,7 @@ export async function postMessage(
       const cause = { actorId: senderId, refId: clubId, sourceId: id, recipientIds: mentionIds };
       await queueNotification(tx, { type: 'mention', ...cause });
     }
-    await publish(tx, messagePosted, { clubId });
+    await publish(tx, messagePosted, { clubId, sequence });
     return true;
   });
 }

@@ -13,40 +13,57 @@ export type Topic = Pick<Extract<ServerFrame, { type: 'error' }>, 'groupId' | 'm
 
 type Task = (viewer: Viewer, peer: Peer) => unknown;
 
+export const encodeFrame = (frame: ServerFrame): Buffer => Buffer.from(JSON.stringify(frame));
+
 /** One open socket. Its work runs in turn, so its frames keep their order. */
 export class Peer {
   language: Language = 'en';
   token = '';
-  private turn: Promise<void> = Promise.resolve();
+  readonly openedAt: Date;
+  private turn: Promise<unknown> = Promise.resolve();
   private readonly waiting: Task[] = [];
 
   constructor(
     readonly context: AppContext,
     readonly socket: WebSocket,
-  ) {}
+  ) {
+    this.openedAt = context.now();
+  }
 
   get isOpen(): boolean {
     return this.socket.readyState === this.socket.OPEN;
   }
 
   send(frame: ServerFrame): void {
-    if (this.socket.bufferedAmount > mostUnsentBytes) this.socket.terminate();
-    else if (this.isOpen) this.socket.send(JSON.stringify(frame));
+    this.sendEncoded(encodeFrame(frame));
   }
 
-  /** Reads the session anew before each task, and closes the socket once it has ended. */
-  run(task: Task, topic: Topic = {}): void {
+  /** For a frame that many sockets share. */
+  sendEncoded(frame: Buffer): void {
+    if (this.socket.bufferedAmount > mostUnsentBytes) this.socket.terminate();
+    else if (this.isOpen) this.socket.send(frame, { binary: false });
+  }
+
+  /** Runs work after all that was queued before it, unless the socket has closed by then. */
+  inTurn(work: () => unknown, topic: Topic = {}): void {
+    this.turn = this.turn.then(() => this.isOpen && work()).catch((error) => this.fail(error, topic));
+  }
+
+  /** Reads the session anew, and closes the socket in place of the task once it has ended. */
+  async asViewer(task: Task): Promise<void> {
+    const viewer = await findViewer(this.context, this.token);
+    if (viewer) await task(viewer, this);
+    else this.socket.close(signedOutCode, 'not signed in');
+  }
+
+  /** Queues a task that needs the session. */
+  run(task: Task, topic?: Topic): void {
     if (this.waiting.length >= mostWaitingTasks) return this.socket.close(1008, 'too many frames');
     this.waiting.push(task);
-    this.turn = this.turn
-      .then(async () => {
-        this.waiting.shift();
-        if (!this.isOpen) return;
-        const viewer = await findViewer(this.context, this.token);
-        if (viewer) await task(viewer, this);
-        else this.socket.close(signedOutCode, 'not signed in');
-      })
-      .catch((error: unknown) => this.fail(error, topic));
+    this.inTurn(() => {
+      this.waiting.shift();
+      return this.asViewer(task);
+    }, topic);
   }
 
   /** Like `run`, unless the same task still waits for its turn. */

@@ -7,6 +7,7 @@ import { eventsMissed } from '../platform/events';
 import { parseInput } from '../platform/http/router';
 import type { Subject } from '../platform/subject';
 import { Peer, PeerGroups, type Topic } from './peer';
+import { resendMissedPushes, sendUnlessRepeated } from './pushes';
 import { frameForUsers } from './sending';
 
 const frameBytes = 32 * 1024;
@@ -75,9 +76,14 @@ export const socketSubject: Subject = {
     context.events.on(accessChanged, ({ userId }) =>
       byUser.of(userId).forEach((peer) => rooms.refresh(peer)),
     );
-    context.events.on(eventsMissed, () => byUser.all().forEach((peer) => rooms.refresh(peer)));
+    context.events.on(eventsMissed, () => {
+      for (const peer of byUser.all()) {
+        rooms.refresh(peer);
+        peer.runOnce(resendMissedPushes);
+      }
+    });
     context.events.on(frameForUsers, ({ userIds, frame }) => {
-      for (const peer of userIds.flatMap((id) => byUser.of(id))) peer.send(frame);
+      for (const peer of userIds.flatMap((id) => byUser.of(id))) sendUnlessRepeated(peer, frame);
     });
 
     await fastify.register(fastifyWebsocket, {
