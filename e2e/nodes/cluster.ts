@@ -39,7 +39,6 @@ async function openCluster(extraSettings: NodeJS.ProcessEnv, cleanups: Cleanup[]
     DATABASE_URL: postgres.url.replace('petri@', `${name}@`),
     DATA_DIR: join(folder, name),
     RATE_LIMIT_FACTOR: '1',
-    LOG_LEVEL: 'warn',
     ...extraSettings,
     ...changes,
   });

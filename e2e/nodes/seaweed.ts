@@ -55,7 +55,9 @@ export async function startSeaweed() {
   }
 
   async function start() {
-    const child = spawn('weed', ['server', ...flags], { cwd: folder, stdio: 'ignore' });
+    // A new master takes 15 seconds over the usual seven volumes for a bucket, and fails writes meanwhile.
+    const env = { ...process.env, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' };
+    const child = spawn('weed', ['server', ...flags], { cwd: folder, env, stdio: 'ignore' });
     await once(child, 'spawn').catch((cause) => {
       throw new Error('These tests need `weed` from SeaweedFS on the PATH. See docs/scaling.md.', { cause });
     });

@@ -37,7 +37,7 @@ export async function s3Storage(env: Environment, log: Logger): Promise<Storage>
     secretAccessKey: S3_SECRET_KEY,
     region: S3_REGION,
     service: 's3',
-    retries: 2,
+    retries: 4,
   });
 
   async function send(
