@@ -81,6 +81,29 @@ test('history comes in pages, older first, without hidden messages or blocked an
   expect([older.messages.map(({ text }) => text), older.hasOlder]).toEqual([['line 0', 'line 2'], false]);
 });
 
+test('a live message passes over whoever has a block with its sender, in either direction', async () => {
+  const { groupId, anna, ben, say, enter } = await newClub();
+  const carl = await app.createUser({ clubId: groupId });
+  await app.db.insert(blocks).values({ blockerId: anna.id, blockedId: ben.id, createdAt: app.clock.now() });
+  const clients = await Promise.all([anna, ben, carl].map((user) => enter(user)));
+  for (const client of clients) await client.next('join');
+  await say(anna, 'anna');
+  await say(ben, 'ben');
+  await say(carl, 'carl');
+  const heard = await Promise.all(
+    clients.map(async (client) => {
+      const texts = [];
+      while (texts.at(-1) !== 'carl') texts.push((await client.next('message')).message.text);
+      return texts;
+    }),
+  );
+  expect(heard).toEqual([
+    ['anna', 'carl'],
+    ['ben', 'carl'],
+    ['anna', 'ben', 'carl'],
+  ]);
+});
+
 test('only members read, post and see photos, and leaving takes effect on an open socket', async () => {
   const { groupId, anna, ben, draft, say, enter } = await newClub();
   const stranger = (await newClub()).anna;
