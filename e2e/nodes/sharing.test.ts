@@ -114,7 +114,7 @@ test('a backup of a running cluster restores into a new database and bucket', as
 
 test('a wrong bucket or key stops the start with the name of the setting', async () => {
   const { S3_URL } = await cluster.s3.openBucket(bucket);
-  for (const wrong of [{ S3_SECRET_KEY: 'wrong' }, { S3_URL: `${S3_URL}-missing` }]) {
+  for (const wrong of [{ S3_SECRET_KEY: 'wrong' }, { S3_URL: `${S3_URL}-missing` }, { S3_URL: '' }]) {
     await expect(cluster.petri(['backup', join(cluster.folder, 'never.tar')], wrong)).rejects.toMatchObject({
       stderr: expect.stringContaining(Object.keys(wrong)[0]!),
     });

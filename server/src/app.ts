@@ -26,8 +26,6 @@ export async function openApp(env: Environment, replacements?: Replacements): Pr
     const router = await createHttpServer(context, subjects);
     await router.fastify.ready();
     const close = async (): Promise<void> => {
-      // Or a connection whose request is still running would stay open for the next one.
-      router.fastify.server.keepAliveTimeout = 1;
       await router.fastify.close();
       await Promise.all([jobs.stop(), ...subjects.map((subject) => subject.stop?.(context))]);
       await closeContext();

@@ -38,7 +38,8 @@ async function connect(settings: Settings, log: Logger, engine?: Engine): Promis
 export async function openContext(env: Environment, replacements: Replacements = {}): Promise<OpenContext> {
   const settings = readCoreSettings(env);
   const { log = createLog(settings.LOG_LEVEL), now = () => new Date(), engine } = replacements;
-  const storage = env.S3_URL ? await s3Storage(env, log) : folderStorage(join(settings.DATA_DIR, 'media'));
+  const wantsS3 = env.S3_URL || env.S3_ACCESS_KEY || env.S3_SECRET_KEY;
+  const storage = wantsS3 ? await s3Storage(env, log) : folderStorage(join(settings.DATA_DIR, 'media'));
   const connection = await connect(settings, log, engine);
   try {
     const db = await openDatabase(connection, log, replacements.migrationCount);

@@ -1,7 +1,7 @@
 import { AwsClient } from 'aws4fetch';
 import type { Logger } from 'pino';
 import * as z from 'zod';
-import { ApiError, errorCode, OperatorError } from '../errors';
+import { ApiError, badSetting, errorCode } from '../errors';
 import { readSettings, type Environment } from '../settings';
 import type { Storage } from './storage';
 
@@ -66,7 +66,7 @@ export async function s3Storage(env: Environment, log: Logger): Promise<Storage>
   // An outage passes, so the rest of Petri starts without photos. Wrong settings do not.
   await send('DELETE', 'start-check').catch((err: StoreFailure) => {
     if (!err.isRefusal) return log.warn({ err }, 'could not reach the media store');
-    throw new OperatorError(`Settings S3_URL, S3_ACCESS_KEY, S3_SECRET_KEY, S3_REGION: ${err.message}`);
+    throw badSetting('S3_URL, S3_ACCESS_KEY, S3_SECRET_KEY or S3_REGION', err);
   });
 
   return {
