@@ -1,7 +1,12 @@
 import * as z from 'zod';
 import { defineRoute } from './route';
 
-export const photoLimits = { bytes: 20 * 1024 * 1024, pixels: 64_000_000, jpegQuality: 0.8 } as const;
+export const photoLimits = {
+  bytes: 20 * 1024 * 1024,
+  pixels: 64_000_000,
+  edge: 20_000,
+  jpegQuality: 0.8,
+} as const;
 
 /** The longest edge of each stored size, in pixels. */
 export const photoEdges = { full: 2048, card: 960, thumb: 256 } as const;

@@ -5,7 +5,7 @@ import { FileRefused, quoted, RowSkipped } from './errors';
 import { Fields } from './fields';
 import { headingKey, headingsOf, type Aliases } from './headings';
 import type { ImportReport } from './report';
-import { fileChunks, fileHead } from './streams';
+import { fileChunks, fileHead, withRecordLimit } from './streams';
 
 export interface Columns<Name extends string> {
   required: readonly Name[];
@@ -79,12 +79,16 @@ export async function* readCsv<const Name extends string, Row>(
 ): AsyncGenerator<Row> {
   const { delimiter, skip, header, positions } = findLayout(await fileHead(path), columns);
   const parser = parse({ ...dialect, delimiter, from: skip + 1, info: true, raw: true });
+  // The parser's own limit does not count empty cells.
+  const { chunks, endRecord } = withRecordLimit(fileChunks(path, report.onProgress), 'Line', 1);
+  endRecord(skip);
   // A read error destroys the parser, and so reaches the loop below.
-  pipeline(fileChunks(path, report.onProgress), parser, () => undefined);
+  pipeline(chunks, parser, () => undefined);
   const records = parser as AsyncIterable<{ record: string[]; raw: string; info: { lines: number } }>;
   let cellsAbove = 0;
   try {
     for await (const { record, raw, info } of records) {
+      endRecord(info.lines);
       const width = record.findLastIndex((cell) => cell.trim() !== '') + 1;
       if (width === 0 || record.every((cell, at) => cell === header[at])) continue;
       const place = `line ${info.lines}`;

@@ -17,9 +17,9 @@ it.each([
   ['a list', (records) => `[${records}]`],
   ['an object', (records) => `{"features":[${records}]}`],
 ])('limits the size and depth of each record in %s, and not the file', async (_, wrap) => {
-  const large = recordOf(recordLimits.characters * 0.6);
+  const large = recordOf(recordLimits.megabytes * 2 ** 20 * 0.6);
   expect(await countRecords(wrap([large, large]))).toBe(2);
-  const huge = wrap([recordOf(0), recordOf(recordLimits.characters * 1.2)]);
+  const huge = wrap([recordOf(0), recordOf(recordLimits.megabytes * 2 ** 20 * 1.2)]);
   await expect(countRecords(huge)).rejects.toThrow('Record 2 is larger than 16 MB');
   await expect(countRecords(wrap(`{"name":${'['.repeat(100_000)}`))).rejects.toThrow(/depth.*64/);
 });

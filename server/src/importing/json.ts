@@ -5,12 +5,12 @@ import { FileRefused } from './errors';
 import { Fields } from './fields';
 import { headingKey, headingsOf, type Aliases } from './headings';
 import type { ImportReport } from './report';
-import { fileHead, fileText } from './streams';
+import { fileHead, fileText, withRecordLimit } from './streams';
 
 export type JsonObject = Record<string, unknown>;
 
 /** The outline of the largest lake takes a few MB, and 8 levels. */
-export const recordLimits = { characters: 16 * 2 ** 20, depth: 64 } as const;
+export const recordLimits = { megabytes: 16, depth: 64 } as const;
 
 /** Anything but an object reads as an empty one, so that a path into it simply finds nothing. */
 export function objectOf(value: unknown): JsonObject {
@@ -53,21 +53,14 @@ export async function* readJsonRecords(
   const records = isList ? streamArray.withParserAsStream(options) : streamArray.asStream();
   const filter = new RegExp(`^(${listKeys.join('|')})$`);
   const stages = isList ? [] : [pick.withParserAsStream({ ...options, filter })];
-  let [count, sinceRecord] = [0, 0];
-  async function* boundedText(): AsyncGenerator<string> {
-    for await (const chunk of fileText(path, 'utf-8', report.onProgress)) {
-      if ((sinceRecord += chunk.length) > recordLimits.characters)
-        throw new FileRefused(`Record ${count + 1} is larger than ${recordLimits.characters / 2 ** 20} MB.`);
-      yield chunk;
-    }
-  }
-  const text = Readable.from(boundedText());
+  const text = withRecordLimit(fileText(path, 'utf-8', report.onProgress), 'Record', recordLimits.megabytes);
   // An error in any stage destroys `records`, and so reaches the loop below.
-  pipeline([text, ...stages, records], () => undefined);
+  pipeline([Readable.from(text.chunks), ...stages, records], () => undefined);
+  let count = 0;
   try {
     for await (const { value } of records as AsyncIterable<{ value: unknown }>) {
-      sinceRecord = 0;
-      yield { place: `record ${(count += 1)}`, record: objectOf(value) };
+      text.endRecord((count += 1));
+      yield { place: `record ${count}`, record: objectOf(value) };
     }
   } catch (error) {
     if (error instanceof FileRefused) throw error;

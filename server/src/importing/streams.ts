@@ -30,6 +30,24 @@ export async function* fileText(
   for await (const chunk of fileChunks(path, onProgress)) yield decoder.decode(chunk, { stream: true });
 }
 
+/** A parser holds a whole record, so this refuses a file in which `megabytes` pass without a call of `endRecord`. */
+export function withRecordLimit<Chunk extends string | Buffer>(
+  source: AsyncIterable<Chunk>,
+  what: 'Record' | 'Line',
+  megabytes: number,
+): { chunks: AsyncGenerator<Chunk>; endRecord(number: number): void } {
+  let [last, size] = [0, 0];
+  async function* limited(): AsyncGenerator<Chunk> {
+    for await (const chunk of source) {
+      size += chunk.length;
+      if (size > megabytes * 2 ** 20)
+        throw new FileRefused(`${what} ${last + 1} is larger than ${megabytes} MB.`);
+      yield chunk;
+    }
+  }
+  return { chunks: limited(), endRecord: (number) => void ([last, size] = [number, 0]) };
+}
+
 /** The start of a file, to tell its format by. */
 export async function fileHead(path: string): Promise<Buffer> {
   for await (const chunk of fileChunks(path)) return chunk;

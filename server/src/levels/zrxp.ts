@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { FileRefused, quoted, RowSkipped } from '../importing/errors';
 import { Fields } from '../importing/fields';
 import type { ImportReport } from '../importing/report';
-import { fileText } from '../importing/streams';
+import { fileText, withRecordLimit } from '../importing/streams';
 import { readGaugeId } from './gaugeId';
 import { seriesOf, seriesRange, seriesReading, type LevelFileOptions, type Reading } from './readings';
 
@@ -62,14 +62,15 @@ export async function* readZrxp(
   options: LevelFileOptions,
   report: ImportReport,
 ): AsyncGenerator<Reading> {
-  const input = Readable.from(fileText(path, 'latin1', report.onProgress));
+  const { chunks, endRecord } = withRecordLimit(fileText(path, 'latin1', report.onProgress), 'Line', 1);
+  const input = Readable.from(chunks);
   let header: Header = new Map();
   let read: LineReader | string | undefined;
   let hasUsableBlock = false;
   let number = 0;
   try {
     for await (const text of createInterface({ input, crlfDelay: Infinity })) {
-      number += 1;
+      endRecord((number += 1));
       const line = text.replace(/^ï»¿/, '').trim();
       if (line === '' || line.startsWith('##')) continue;
       if (line.startsWith('#')) {

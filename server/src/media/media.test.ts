@@ -1,10 +1,14 @@
 import { dayMs } from '@petri/contract/berlinTime';
 import { photoLimits } from '@petri/contract/media';
+import { statfs } from 'node:fs/promises';
 import sharp from 'sharp';
 import { beforeAll, expect, it, vi } from 'vitest';
+import { blackPng } from '../../testing/pngFiles';
 import { photoForm, testPhoto, useTestApp } from '../../testing/testApp';
 import { fileNameOf } from './photoStore';
 import { media } from './tables';
+
+vi.mock('node:fs/promises', { spy: true });
 
 const app = useTestApp();
 let as;
@@ -44,15 +48,14 @@ it.each(['png', 'webp'])('takes a %s with transparency', async (format) => {
 
 it('names the cause of each refusal', async () => {
   const whole = await testPhoto(1600, 1200);
-  const bomb = await sharp({ create: { width: 9000, height: 8000, channels: 3, background: 'black' } })
-    .png()
-    .toBuffer();
   const cases = [
     [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 415, 'not a JPEG'],
     [Buffer.alloc(0), 415, 'not a JPEG'],
     [Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), 415, 'HEIC'],
     [whole.subarray(0, whole.length / 2), 400, 'damaged'],
-    [bomb, 413, '64 megapixels'],
+    [blackPng(9000, 8000), 413, '64 megapixels'],
+    [blackPng(900_000, 7), 413, 'wider or higher'],
+    [blackPng(8000, 8000, { interlaced: true }), 413, 'interlaced'],
     [Buffer.alloc(photoLimits.bytes + 1), 413, '20 MB'],
   ];
   for (const [bytes, status, cause] of cases) {
@@ -85,4 +88,10 @@ it('answers a full disk with 507 and keeps no part of the photo', async () => {
   });
   expect(await app.db.$count(media)).toBe(before);
   for (const [name] of write.mock.calls) expect(await app.context.storage.read(name)).toBeUndefined();
+});
+
+it('leaves the last of a disk to the database', async () => {
+  vi.mocked(statfs).mockResolvedValueOnce({ bsize: 4096, blocks: 2 ** 24, bavail: 2 ** 14 });
+  expect((await upload(await testPhoto())).body.error.code).toBe('storage_full');
+  expect((await upload(await testPhoto())).status).toBe(200);
 });

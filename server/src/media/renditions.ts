@@ -1,3 +1,4 @@
+import type { Wording } from '@petri/contract/language';
 import { photoEdges, photoLimits, photoSizes, type PhotoSize } from '@petri/contract/media';
 import fastq from 'fastq';
 import sharp from 'sharp';
@@ -10,6 +11,8 @@ sharp.unblock({
 });
 sharp.cache(false);
 
+/** Progressive files cannot be read row by row. This is a JPEG of 50 megapixels. */
+const mostBytesDecodedWhole = 300 * 2 ** 20;
 const heifBrand = /^ftyp(hei[cxms]|hev[cx]|m[is]f1)/;
 
 function unsupported(upload: Buffer): ApiError {
@@ -25,16 +28,34 @@ function unsupported(upload: Buffer): ApiError {
   return new ApiError(415, 'unsupported_photo', wording);
 }
 
+const tooLarge = (wording: Wording): ApiError => new ApiError(413, 'photo_too_large', wording);
+
 async function assertWithinLimits(upload: Buffer): Promise<void> {
   const size = await Promise.resolve()
     .then(() => sharp(upload, { limitInputPixels: false }).metadata())
     .catch(() => Promise.reject(unsupported(upload)));
-  if (size.width * size.height <= photoLimits.pixels) return;
+  const pixels = size.width * size.height;
   const megapixels = photoLimits.pixels / 1e6;
-  throw new ApiError(413, 'photo_too_large', {
-    en: `The photo has more than ${megapixels} megapixels.`,
-    de: `Das Foto hat mehr als ${megapixels} Megapixel.`,
-  });
+  if (pixels > photoLimits.pixels) {
+    throw tooLarge({
+      en: `The photo has more than ${megapixels} megapixels.`,
+      de: `Das Foto hat mehr als ${megapixels} Megapixel.`,
+    });
+  }
+  // Decoders hold many whole rows, so a thin strip within the pixel limit would take gigabytes.
+  if (Math.max(size.width, size.height) > photoLimits.edge) {
+    throw tooLarge({
+      en: `The photo is wider or higher than ${photoLimits.edge} pixels.`,
+      de: `Das Foto ist breiter oder höher als ${photoLimits.edge} Pixel.`,
+    });
+  }
+  const bytesPerSample = size.format === 'jpeg' || size.depth === 'ushort' ? 2 : 1;
+  if (size.isProgressive && pixels * size.channels * bytesPerSample > mostBytesDecodedWhole) {
+    throw tooLarge({
+      en: 'The photo is too large for a progressive or interlaced file. Save it smaller.',
+      de: 'Das Foto ist für eine progressive Datei zu groß. Speichere es kleiner.',
+    });
+  }
 }
 
 const fitting = (size: PhotoSize) =>

@@ -8,8 +8,9 @@ import { perApp, type AppContext } from '../platform/context';
 import { ApiError, invalidField } from '../platform/errors';
 import { storePhoto } from './photoStore';
 
-export const mostOpenUploads = 100;
+const mostOpenUploads = 100;
 const formLimits = { fileSize: photoLimits.bytes, files: 1, fields: 10, fieldSize: 1024 };
+const formBytes = 65_536;
 const megabytes = photoLimits.bytes / 2 ** 20;
 
 const openUploads = perApp(() => new Map<string, number>());
@@ -21,7 +22,15 @@ function noFile(): ApiError {
   });
 }
 
+function tooLarge(): ApiError {
+  return new ApiError(413, 'photo_too_large', {
+    en: `The photo is larger than ${megabytes} MB.`,
+    de: `Das Foto ist größer als ${megabytes} MB.`,
+  });
+}
+
 async function* chunksOf(request: FastifyRequest): AsyncGenerator<Buffer> {
+  if (Number(request.headers['content-length']) > photoLimits.bytes + formBytes) throw tooLarge();
   const part = await request.file({ limits: formLimits }).catch(() => undefined);
   if (part?.fieldname !== 'file') throw noFile();
   try {
@@ -29,12 +38,7 @@ async function* chunksOf(request: FastifyRequest): AsyncGenerator<Buffer> {
   } catch {
     throw noFile();
   }
-  if (part.file.truncated) {
-    throw new ApiError(413, 'photo_too_large', {
-      en: `The photo is larger than ${megabytes} MB.`,
-      de: `Das Foto ist größer als ${megabytes} MB.`,
-    });
-  }
+  if (part.file.truncated) throw tooLarge();
 }
 
 /** The file loses its name at once, so not even a kill leaves a photo with its position behind. */

@@ -36,6 +36,9 @@ export async function* unpackKml(path: string, onProgress: (share: number) => vo
       return;
     }
     throw new FileRefused('The archive holds no KML file.');
+  } catch (error) {
+    if (error instanceof FileRefused || (error instanceof Error && 'syscall' in error)) throw error;
+    throw new FileRefused('The KMZ archive is damaged.', { cause: error });
   } finally {
     archive.close();
   }

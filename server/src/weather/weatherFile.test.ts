@@ -83,6 +83,20 @@ test.each([
   ['an archive of something else', () => zipOf([kml()], 'notes.txt'), /no KML/],
   ['a map of places', async () => '<kml><Placemark/></kml>', /no MOSMIX/],
   ['an archive bomb', () => zipOf(Array(32).fill(Buffer.alloc(2 ** 20, ' '))), /unpacks to/],
+  [
+    'an archive bomb that claims to be small',
+    async () => {
+      const bomb = await zipOf(Array(4).fill(Buffer.alloc(2 ** 20, ' ')));
+      bomb.writeUInt32LE(1000, bomb.lastIndexOf('PK\x01\x02') + 24);
+      return bomb;
+    },
+    /damaged/,
+  ],
+  [
+    'an endless row of empty cells',
+    async () => `lat,lng,time,tempC,precipMm,windMs,windDeg,cloudPct,pressureHpa\n${','.repeat(2 ** 21)}`,
+    /Line 2 is larger/,
+  ],
   ['endless text', async () => `<kml>${' '.repeat(2 ** 21)}</kml>`, /between two tags/],
   ['deep nesting', async () => '<a>'.repeat(100), /nested/],
   ['an entity', async () => '<!DOCTYPE a [<!ENTITY x "y">]><a>&x;</a>', /undefined entity/],
