@@ -52,6 +52,8 @@ export function useOpenForm(basis: Basis | null): OpenForm | null {
 
   const begin = useEffectEvent((kept: KeptForm | undefined): FormSession => {
     const form = kept ?? openForm(editedId ?? randomId(), basis?.content ?? null, notation, new Date());
+    // Each key is stored, and its outcome must not render the form a second time.
+    let unkept = false;
     const update = (change: Partial<OpenForm>): void =>
       setOpened((current) => (current?.session === session ? { ...current, ...change } : current));
     const session: FormSession = new FormSession(
@@ -59,7 +61,11 @@ export function useOpenForm(basis: Basis | null): OpenForm | null {
         ...accountDrafts(),
         locks,
         onChange: (changed) => update({ form: changed }),
-        onKept: (failure) => update({ unkept: failure !== null }),
+        onKept(failure) {
+          if (unkept === (failure !== null)) return;
+          unkept = !unkept;
+          update({ unkept });
+        },
       },
       form,
     );

@@ -10,21 +10,18 @@ import { choosePhotos, interruptedPhotos } from '@/services/photos/choosePhotos'
 import type { PhotoChoice, PhotoSource } from '@/services/photos/photoTypes';
 import { photoProblemText } from '@/services/photos/singlePhoto';
 
-export interface FormPhotos {
+interface FormPhotos {
   add: (source: PhotoSource) => Promise<void>;
   /** How many chosen photos are still being compressed. */
   preparing: number;
   problems: string[];
-  /** The time and position that the first gallery photos to have them carried. */
-  capture: Capture;
 }
 
 /** Photos are compressed and stored when they are chosen, which leaves Save nothing slow to do. */
-export function useFormPhotos(session: FormSession): FormPhotos {
+export function useFormPhotos(session: FormSession, onCapture: (found: Capture) => void): FormPhotos {
   const t = useFormText();
   const [preparing, setPreparing] = useState(0);
   const [problems, setProblems] = useState<string[]>([]);
-  const [capture, setCapture] = useState<Capture>({ takenAt: null, position: null });
   const tell = (problem: string): void => setProblems((told) => [...new Set([...told, problem])]);
   const room = (): number => catchLimits.photos.max - session.form.values.photos.length;
 
@@ -47,11 +44,7 @@ export function useFormPhotos(session: FormSession): FormPhotos {
           const file = await keepPhoto(folder, await chosen.compress());
           await session.change({ photos: [...session.form.values.photos, { file, key: null }] });
           if (source === 'camera') continue;
-          const found = await chosen.capture();
-          setCapture((known) => ({
-            takenAt: known.takenAt ?? found.takenAt,
-            position: known.position ?? found.position,
-          }));
+          onCapture(await chosen.capture());
         } catch (error) {
           fail(error);
         } finally {
@@ -82,5 +75,5 @@ export function useFormPhotos(session: FormSession): FormPhotos {
   });
   useEffect(() => void resume(), [session]);
 
-  return { add, preparing, problems, capture };
+  return { add, preparing, problems };
 }

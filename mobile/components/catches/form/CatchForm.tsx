@@ -1,6 +1,6 @@
 import { unitSymbol } from '@petri/contract/units';
 import { mdiHistory } from '@mdi/js';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useReducer, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -12,10 +12,10 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { FieldError, TextField } from '@/components/ui/TextField';
 import { space } from '@/constants/theme';
 import { useOpenForm, useRecentChoices, useSaving, type OpenForm } from '@/hooks/catchForm';
-import { useFormPhotos } from '@/hooks/formPhotos';
 import { useCatchText } from '@/locales/catches';
 import { useFormText } from '@/locales/catchForm';
 import type { Basis } from '@/services/drafts/outbox';
+import type { Capture } from '@/services/photos/capture';
 import type { FieldProps } from './fieldProps';
 import { PhotoField } from './PhotoField';
 import { SharingFields } from './SharingFields';
@@ -36,12 +36,19 @@ function Fields({ title, basis, opened }: Props & { opened: OpenForm }): ReactEl
   const { errors, problem, saving, save } = useSaving(opened, basis, () =>
     scroller.current?.scrollTo({ y: 0 }),
   );
-  const picker = useFormPhotos(opened.session);
+  // The first photos that carry a time or a position are the ones whose values are offered.
+  const [found, noteCapture] = useReducer(
+    (known: Capture, next: Capture): Capture => ({
+      takenAt: known.takenAt ?? next.takenAt,
+      position: known.position ?? next.position,
+    }),
+    { takenAt: null, position: null },
+  );
   const recent = useRecentChoices();
   const { values, units } = opened.form;
   const { session } = opened;
   const change = useCallback<FieldProps['change']>((changed) => void session.change(changed), [session]);
-  const capture = values.photos.length > 0 ? picker.capture : undefined;
+  const capture = values.photos.length > 0 ? found : undefined;
 
   return (
     <Screen
@@ -61,7 +68,13 @@ function Fields({ title, basis, opened }: Props & { opened: OpenForm }): ReactEl
           action={{ label: t('startOver'), onPress: () => void opened.startOver() }}
         />
       )}
-      <PhotoField photos={values.photos} picker={picker} error={errors.photos} change={change} />
+      <PhotoField
+        photos={values.photos}
+        session={session}
+        onCapture={noteCapture}
+        error={errors.photos}
+        change={change}
+      />
       <Panel rows>
         <TermField
           kind="species"

@@ -7,7 +7,7 @@ import {
   mdiImageOutline,
   mdiTrashCanOutline,
 } from '@mdi/js';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -18,15 +18,19 @@ import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, sizes, space } from '@/constants/theme';
-import type { FormPhotos } from '@/hooks/formPhotos';
+import { useFormPhotos } from '@/hooks/formPhotos';
 import { useCatchText } from '@/locales/catches';
 import { useFormText } from '@/locales/catchForm';
+import type { FormSession } from '@/services/drafts/formSession';
+import type { Capture } from '@/services/photos/capture';
 import { CatchPhoto } from '../CatchPhoto';
 import type { FieldProps } from './fieldProps';
 
 interface Props extends FieldProps<'photos'> {
-  picker: FormPhotos;
+  session: FormSession;
   error: string | undefined;
+  /** Gets the time and position of each gallery photo. */
+  onCapture: (found: Capture) => void;
 }
 
 const { max } = catchLimits.photos;
@@ -37,7 +41,11 @@ const sources = [
 const slotHeight = 60;
 
 /** Five slots in a row. The buttons below move or remove the marked photo. */
-function PhotoStrip({ photos, picker, change }: Props): ReactElement {
+function PhotoStrip({
+  photos,
+  preparing,
+  change,
+}: FieldProps<'photos'> & { preparing: number }): ReactElement {
   const t = useFormText();
   const catchText = useCatchText();
   const [marked, setMarked] = useState(0);
@@ -64,7 +72,7 @@ function PhotoStrip({ photos, picker, change }: Props): ReactElement {
             </Touchable>
           ) : (
             <View key={index} style={styles.slot}>
-              {index < photos.length + picker.preparing && (
+              {index < photos.length + preparing && (
                 <ActivityIndicator aria-label={t('preparing')} color={colors.primary} />
               )}
             </View>
@@ -104,15 +112,21 @@ function PhotoStrip({ photos, picker, change }: Props): ReactElement {
   );
 }
 
-export function PhotoField(props: Props): ReactElement {
+export const PhotoField = memo(function PhotoField({
+  session,
+  photos,
+  error,
+  change,
+  onCapture,
+}: Props): ReactElement {
   const t = useFormText();
-  const { photos, picker, error } = props;
+  const picker = useFormPhotos(session, onCapture);
   const count = photos.length + picker.preparing;
   return (
     <>
       <View style={[styles.box, Boolean(error) && styles.refused]}>
         {count > 0 ? (
-          <PhotoStrip {...props} />
+          <PhotoStrip photos={photos} preparing={picker.preparing} change={change} />
         ) : (
           <View style={[styles.stage, styles.prompt]}>
             <Icon path={mdiCameraPlusOutline} size={40} color="primary" />
@@ -140,7 +154,7 @@ export function PhotoField(props: Props): ReactElement {
       ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {
