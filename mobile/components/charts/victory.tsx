@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { lazy, startTransition, Suspense, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type * as parts from './victoryParts';
 
@@ -30,7 +30,8 @@ export function ChartCanvas({ height, label, children }: Props): ReactElement {
       role="img"
       aria-label={label}
       style={{ height }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      // As a transition, drawing yields to touches, and React does not hold it back for 300 ms after loading.
+      onLayout={({ nativeEvent }) => startTransition(() => setWidth(nativeEvent.layout.width))}
     >
       <View aria-hidden style={styles.drawing}>
         <Suspense>{width > 0 && <Drawing draw={children} width={width} height={height} />}</Suspense>

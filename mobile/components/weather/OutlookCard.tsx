@@ -3,6 +3,7 @@ import type { Water } from '@petri/contract/water';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { Divider } from '@/components/ui/Divider';
 import { Row } from '@/components/ui/Row';
 import { Spinner } from '@/components/ui/Spinner';
@@ -58,19 +59,19 @@ function ScoresAhead({ scores, now }: { scores: ScoredHour[]; now: number }): Re
   const t = useWeatherText();
   const { span } = useWording(now);
   const [best] = bestWindows(scores);
+  const isBest = (time: string): boolean => best !== undefined && time >= best.from && time < best.until;
+  // Two paths in place of 48 views, which made a list of cards stutter.
+  const bars = (lit: boolean): string =>
+    scores
+      .map(({ time, score }, at) => (isBest(time) === lit ? `M${at} 100v${-score}h0.68v${score}z` : ''))
+      .join('');
   return (
     <>
-      <View aria-hidden style={styles.bars}>
-        {scores.map(({ time, score }) => {
-          const isBest = best && time >= best.from && time < best.until;
-          const backgroundColor = colors[isBest ? scoreAccent(best.peak) : 'muted'];
-          return (
-            <View
-              key={time}
-              style={[styles.bar, { height: `${score}%`, backgroundColor, opacity: isBest ? 1 : 0.3 }]}
-            />
-          );
-        })}
+      <View aria-hidden>
+        <Svg width="100%" height={space.xl} viewBox={`0 0 ${scores.length} 100`} preserveAspectRatio="none">
+          <Path d={bars(false)} fill={colors.muted} opacity={0.3} />
+          {best && <Path d={bars(true)} fill={colors[scoreAccent(best.peak)]} />}
+        </Svg>
       </View>
       {best ? (
         <Row>
@@ -131,6 +132,4 @@ const styles = StyleSheet.create({
   card: { ...panelSurface, padding: space.md, gap: space.between },
   fill: { flex: 1 },
   score: { alignItems: 'flex-end' },
-  bars: { height: space.xl, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-  bar: { flex: 1, borderRadius: 1 },
 });
