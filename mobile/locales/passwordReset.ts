@@ -27,7 +27,7 @@ export const useResetText = defineTexts('passwordReset', {
     askOperator:
       'Dieser Server verschickt keine E-Mails. Einen Link bekommst du beim Betreiber. Nenne dabei die E-Mail-Adresse deines Kontos.',
     newPassword: 'Neues Passwort',
-    signsOut: 'Das Speichern meldet dich auf allen anderen Geräten ab.',
+    signsOut: 'Alle anderen Geräte werden abgemeldet.',
     save: 'Passwort speichern',
     saved: 'Dein neues Passwort ist gespeichert.',
     incomplete: 'Dieser Link ist unvollständig. Kopiere ihn ganz oder fordere einen neuen an.',

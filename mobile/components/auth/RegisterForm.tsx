@@ -9,6 +9,7 @@ import { useSignInText } from '@/locales/signIn';
 import { api } from '@/services/api';
 import { startSession } from '@/store/session';
 import { emailInput } from './emailInput';
+import { NewPasswordField } from './NewPasswordField';
 
 export function RegisterForm(): ReactElement {
   const t = useSignInText();
@@ -43,15 +44,10 @@ export function RegisterForm(): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('password')}
-        hint={t('passwordHint')}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={() => void submit()}
       />
       <Notice accent="red" message={form.formState.errors.root?.message} />

@@ -4,16 +4,16 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
-import { FormField, showServerErrors } from '@/components/ui/FormField';
+import { showServerErrors } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { signOut } from '@/hooks/account';
 import { useResetText } from '@/locales/passwordReset';
-import { useSignInText } from '@/locales/signIn';
 import { api } from '@/services/api';
 import { ApiError } from '@/services/apiError';
 import { showToast } from '@/store/overlays';
 import { currentAccountId, endSession, startSession } from '@/store/session';
+import { NewPasswordField } from './NewPasswordField';
 
 /** A link may be opened where someone is signed in. The reset has already ended its own account's session. */
 async function switchTo(session: SignedIn): Promise<void> {
@@ -24,7 +24,6 @@ async function switchTo(session: SignedIn): Promise<void> {
 
 export function ResetPasswordForm({ token }: { token: string }): ReactElement {
   const t = useResetText();
-  const signInText = useSignInText();
   const [refusal, setRefusal] = useState<string>();
   const form = useForm({
     resolver: zodResolver(resetPassword.body.pick({ newPassword: true })),
@@ -50,15 +49,10 @@ export function ResetPasswordForm({ token }: { token: string }): ReactElement {
   }
   return (
     <>
-      <FormField
+      <NewPasswordField
         control={form.control}
         name="newPassword"
         label={t('newPassword')}
-        hint={signInText('passwordHint')}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={() => void submit()}
       />
       <Notice accent="red" message={form.formState.errors.root?.message} />

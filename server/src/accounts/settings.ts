@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { perApp } from '../platform/context';
-import { OperatorError } from '../platform/errors';
+import { badSetting } from '../platform/errors';
 import { readSettings, type Environment } from '../platform/settings';
 
 export interface ProviderSettings {
@@ -74,9 +74,7 @@ export const signInSettings = perApp(({ env, settings }) => {
   const mail = readMail(env);
   const providers = readProviders(env);
   if (!PUBLIC_URL && (mail || providers.length > 0)) {
-    throw new OperatorError(
-      'Setting PUBLIC_URL: mail and federated sign-in need the address that users open',
-    );
+    throw badSetting('PUBLIC_URL', 'mail and federated sign-in need the address that users open');
   }
   return {
     /** Links never take the Host header, which a stranger can choose. */
