@@ -19,13 +19,10 @@ const newPasswordMessage = ruleMessage({
   en: 'Choose a password of 8–200 characters.',
   de: 'Wähle ein Passwort mit 8–200 Zeichen.',
 });
-export const newPassword = z
-  .string(newPasswordMessage)
-  .min(8, newPasswordMessage)
-  .max(200, newPasswordMessage);
+const newPassword = z.string(newPasswordMessage).min(8, newPasswordMessage).max(200, newPasswordMessage);
 
 const passwordMessage = ruleMessage({ en: 'Enter your password.', de: 'Gib dein Passwort ein.' });
-export const password = z.string(passwordMessage).min(1, passwordMessage).max(200, passwordMessage);
+const password = z.string(passwordMessage).min(1, passwordMessage).max(200, passwordMessage);
 
 export const displayName = text(2, 30);
 
