@@ -12,11 +12,17 @@ import {
 import type { Page } from '@petri/contract/fields';
 import type { Position } from '@petri/contract/geo';
 import type { RouteInput } from '@petri/contract/route';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { currentPosition } from '@/services/location';
 import { queryClient } from '@/services/queryClient';
-import { updateProfile } from '@/store/session';
+import { updateProfile, useProfile } from '@/store/session';
 import { usePagedQuery, type PagedQuery } from './paging';
 import { coarse } from './waterSearch';
 
@@ -27,10 +33,13 @@ function refreshAnglers(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['anglers'] });
 }
 
+/** One's own profile is known at once, and offline. */
 export function useAngler(id: string): UseQueryResult<Angler> {
+  const own = useProfile();
   return useQuery({
     queryKey: ['anglers', 'detail', id],
     queryFn: ({ signal }) => api(getAngler, { params: { id } }, { signal }),
+    placeholderData: own?.id === id ? { ...own, followedByMe: false } : undefined,
     staleTime: 0,
   });
 }
@@ -71,6 +80,7 @@ export function useTowns(q: string): UseQueryResult<Page<HomeTown>> {
   return useQuery({
     queryKey: ['towns', q],
     queryFn: ({ signal }) => api(listTowns, { query: { q } }, { signal }),
+    placeholderData: keepPreviousData,
     meta: unsaved,
   });
 }

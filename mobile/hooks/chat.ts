@@ -11,11 +11,15 @@ import { refreshProfile } from './account';
 
 export interface Chat extends ChatLog {
   isLive: boolean;
+  /** Joining has taken so long that the server must be out of reach. */
+  isStalled: boolean;
   /** Also sends a refused message again. */
   send: (input: ChatMessageInput) => void;
   discard: (id: string) => void;
   loadOlder: () => void;
 }
+
+const rejoinMs = 8000;
 
 // The log lives in the query cache, which keeps it for offline reading and drops it with the account.
 const logKey = (groupId: string): string[] => ['chat', groupId];
@@ -49,11 +53,13 @@ async function restoreOutbox(groupId: string): Promise<void> {
 export function useClubChat(groupId: string): Chat {
   const { data: log = emptyLog } = useQuery<ChatLog>({ queryKey: logKey(groupId), queryFn: skipToken });
   const [isLive, setLive] = useState(false);
+  const [isStalled, setStalled] = useState(false);
   const askedBefore = useRef<string>(undefined);
 
   useEffect(() => {
     // The first join reads the newest page anew, so that what was hidden meanwhile goes.
     let hasJoined = false;
+    let isIn = false;
     function join(): void {
       const { messages, outgoing } = logOf(groupId);
       askedBefore.current = undefined;
@@ -62,18 +68,25 @@ export function useClubChat(groupId: string): Chat {
     }
     join();
     void restoreOutbox(groupId);
-    return onFrame((frame) => {
+    // A join that the server failed to answer is not repeated by a reconnect.
+    const retry = setInterval(() => {
+      setStalled(!isIn);
+      if (!isIn) join();
+    }, rejoinMs);
+    const stopListening = onFrame((frame) => {
       changeLog(groupId, (before) => afterFrame(before, groupId, frame));
       if (frame.type === 'outdated') hasJoined = false;
       if (frame.type === 'ready' || frame.type === 'outdated') join();
-      if (frame.type === 'closed') setLive(false);
+      if (frame.type === 'closed') isIn = false;
       if (frame.type === 'history') askedBefore.current = undefined;
       if (frame.type === 'error' && frame.code === 'not_a_member') void refreshProfile();
-      if (frame.type === 'join' && frame.groupId === groupId) {
-        hasJoined = true;
-        setLive(true);
-      }
+      if (frame.type === 'join' && frame.groupId === groupId) hasJoined = isIn = true;
+      setLive(isIn);
     });
+    return () => {
+      clearInterval(retry);
+      stopListening();
+    };
   }, [groupId]);
 
   function discard(id: string): void {
@@ -89,5 +102,5 @@ export function useClubChat(groupId: string): Chat {
     if (!log.hasOlder || askedBefore.current === beforeId) return;
     if (sendFrame({ type: 'history', groupId, beforeId })) askedBefore.current = beforeId;
   }
-  return { ...log, isLive, send, discard, loadOlder };
+  return { ...log, isLive, isStalled, send, discard, loadOlder };
 }

@@ -12,6 +12,8 @@ import { api } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
 import { usePagedQuery, type PagedQuery } from './paging';
 
+const threadKey = (id: string): string[] => ['forum', 'thread', id];
+
 export function refreshForum(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['forum'] });
 }
@@ -24,15 +26,17 @@ export function useThreads(category: ForumCategory): PagedQuery<ForumThread> {
 
 export function useThread(id: string): UseQueryResult<ForumThread> {
   return useQuery({
-    queryKey: ['forum', 'thread', id],
+    queryKey: threadKey(id),
     queryFn: ({ signal }) => api(getThread, { params: { id } }, { signal }),
   });
 }
 
 export function usePosts(id: string): PagedQuery<ForumPost> {
-  return usePagedQuery(['forum', 'posts', id], (cursor, signal) =>
-    api(listPosts, { params: { id }, query: { cursor, limit: 50 } }, { signal }),
-  );
+  return usePagedQuery(['forum', 'posts', id], (cursor, signal) => {
+    // The title and the lock are refreshed and retried along with the posts.
+    if (!cursor) void queryClient.refetchQueries({ queryKey: threadKey(id) }, { cancelRefetch: false });
+    return api(listPosts, { params: { id }, query: { cursor, limit: 50 } }, { signal });
+  });
 }
 
 export function useThreadLock(id: string): UseMutationResult<undefined, Error, boolean> {

@@ -40,6 +40,8 @@ interface WaterSearch {
   nearest: Water[];
   searching: boolean;
   unreachable: boolean;
+  /** Given once a search has failed although the device is online. */
+  retry: (() => void) | undefined;
 }
 
 /** The server's waters for the text or, without one, those nearest to `near`. */
@@ -61,5 +63,6 @@ export function useWaterSearch(typed: string, near: Position | null): WaterSearc
     nearest: queryClient.getQueryData<Water[]>(['waters', 'choices', { ...query, q: undefined }]) ?? [],
     searching: !unreachable && (search.isFetching || q !== typed.trim()),
     unreachable,
+    retry: online && search.isError ? () => void search.refetch() : undefined,
   };
 }

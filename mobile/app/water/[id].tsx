@@ -47,13 +47,15 @@ export default function WaterScreen(): ReactElement {
       }
       header={
         <>
-          <StackHeader title={water?.name} right={water && <SaveWaterButton water={water} />} />
-          <Segments
-            gutter
-            options={tabs.map((value) => ({ value, label: t(value) }))}
-            value={tab}
-            onChange={(next) => router.setParams({ tab: next })}
-          />
+          <StackHeader title={water?.name ?? t('water')} right={water && <SaveWaterButton water={water} />} />
+          {water && (
+            <Segments
+              gutter
+              options={tabs.map((value) => ({ value, label: t(value) }))}
+              value={tab}
+              onChange={(next) => router.setParams({ tab: next })}
+            />
+          )}
         </>
       }
     >

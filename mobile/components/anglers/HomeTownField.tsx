@@ -1,11 +1,10 @@
 import type { HomeTown } from '@petri/contract/anglers';
 import { mdiClose, mdiMapMarkerOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
+import { SectionState } from '@/components/social/SectionState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
-import { QueryView } from '@/components/ui/QueryView';
 import { TextField } from '@/components/ui/TextField';
 import { useTowns } from '@/hooks/anglers';
 import { useDebounced } from '@/hooks/debounce';
@@ -21,20 +20,14 @@ interface Props {
 
 function Matches({ typed, onChange }: Pick<Props, 'typed' | 'onChange'>): ReactElement {
   const t = useAnglerText();
+  const query = useTowns(useDebounced(typed));
+  if (!query.data?.items.length) return <SectionState query={query} empty={t('noTown')} />;
   return (
-    <QueryView query={useTowns(useDebounced(typed))}>
-      {({ items }) =>
-        items.length === 0 ? (
-          <Notice message={t('noTown')} />
-        ) : (
-          <Panel rows>
-            {items.map((town) => (
-              <ListRow key={town.id} title={town.name} subtitle={town.state} onPress={() => onChange(town)} />
-            ))}
-          </Panel>
-        )
-      }
-    </QueryView>
+    <Panel rows>
+      {query.data.items.map((town) => (
+        <ListRow key={town.id} title={town.name} subtitle={town.state} onPress={() => onChange(town)} />
+      ))}
+    </Panel>
   );
 }
 

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useClubChat } from '@/hooks/chat';
+import { useClubChat, type Chat } from '@/hooks/chat';
 import { useChatText } from '@/locales/chat';
 import { useCommonText } from '@/locales/common';
 import { useIsOnline } from '@/services/connectivity';
@@ -14,12 +14,12 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import type { TimelineHandle } from './timelineProps';
 
-function NoMessages({ isLoaded }: { isLoaded: boolean }): ReactElement {
+function NoMessages({ chat }: { chat: Chat }): ReactElement {
   const t = useChatText();
   const common = useCommonText();
   const online = useIsOnline();
-  if (isLoaded) return <EmptyState icon={mdiChatOutline} title={t('empty')} message={t('emptyHint')} />;
-  if (online) return <Spinner />;
+  if (chat.messages) return <EmptyState icon={mdiChatOutline} title={t('empty')} message={t('emptyHint')} />;
+  if (online && !chat.isStalled) return <Spinner />;
   return (
     <EmptyState
       icon={mdiCloudOffOutline}
@@ -47,7 +47,7 @@ export function ClubChat({ groupId }: { groupId: string }): ReactElement {
         {chat.messages?.length || chat.outgoing.length ? (
           <MessageList ref={list} chat={chat} />
         ) : (
-          <NoMessages isLoaded={chat.messages !== null} />
+          <NoMessages chat={chat} />
         )}
       </View>
       {online && !chat.isLive && (

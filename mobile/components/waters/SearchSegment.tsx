@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useViewedWaters } from '@/hooks/viewedWaters';
 import { useWaterPreviews } from '@/hooks/waters';
 import { askForPosition, useKnownPosition, useWaterSearch } from '@/hooks/waterSearch';
+import { useCommonText } from '@/locales/common';
 import { useWaterText } from '@/locales/waters';
 import { matchWaters } from '@/services/matchWaters';
 import { showToast } from '@/store/overlays';
@@ -46,10 +47,11 @@ function Group({ title, waters, from, persist = false }: GroupProps): ReactEleme
 
 export function SearchSegment(): ReactElement {
   const t = useWaterText();
+  const common = useCommonText();
   const [typed, setTyped] = useState('');
   const position = useKnownPosition();
   const lastViewed = useViewedWaters();
-  const { found = [], searching, unreachable } = useWaterSearch(typed, position);
+  const { found = [], searching, unreachable, retry } = useWaterSearch(typed, position);
   const locate = useMutation({
     mutationFn: askForPosition,
     onSuccess: (known) => known || showToast(t('noLocation'), 'info'),
@@ -62,7 +64,13 @@ export function SearchSegment(): ReactElement {
   return (
     <>
       <SearchField label={t('searchLabel')} value={typed} onChangeText={setTyped} maxLength={100} />
-      {unreachable && <Notice accent="amber" message={t('viewedOnly')} />}
+      {unreachable && (
+        <Notice
+          accent="amber"
+          message={t('viewedOnly')}
+          action={retry && { label: common('retry'), onPress: retry }}
+        />
+      )}
       {!position && !unreachable && !(hasText && isEmpty) && (
         <Button
           compact
