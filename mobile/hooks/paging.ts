@@ -2,6 +2,7 @@ import type { Page } from '@petri/contract/fields';
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type keepPreviousData,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -12,7 +13,12 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<Item>>,
-  options: { enabled?: boolean; staleTime?: number; meta?: { persist: boolean } } = {},
+  options: {
+    enabled?: boolean;
+    staleTime?: number;
+    meta?: { persist: boolean };
+    placeholderData?: typeof keepPreviousData;
+  } = {},
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,

@@ -1,4 +1,5 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { lazy, type ReactElement } from 'react';
+import { WhenLoaded } from '@/components/ui/WhenLoaded';
 import type { CanvasProps } from './canvasProps';
 
 // The only import of Leaflet and the outlines.
@@ -6,8 +7,8 @@ const LeafletMap = lazy(() => import('./leaflet/LeafletMap'));
 
 export function MapCanvas(props: CanvasProps): ReactElement {
   return (
-    <Suspense>
+    <WhenLoaded>
       <LeafletMap {...props} />
-    </Suspense>
+    </WhenLoaded>
   );
 }

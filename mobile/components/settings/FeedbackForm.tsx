@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { FormField, showServerErrors } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useUnsentForm } from '@/hooks/unsentForm';
 import { useAccountText } from '@/locales/account';
 import { useCommonText } from '@/locales/common';
 import { api } from '@/services/api';
@@ -32,11 +33,13 @@ export function FeedbackForm(): ReactElement {
   const common = useCommonText();
   const [screenshot, setScreenshot] = useState<CompressedPhoto | null>(null);
   const form = useForm({ resolver: zodResolver(rules), defaultValues: { text: '' } });
+  const unsent = useUnsentForm('feedback', form);
 
   const submit = form.handleSubmit(async ({ text }) => {
     try {
       const screenshotKey = screenshot && (await sendPhoto(api, screenshot.data, {}, uploadScreenshot));
       await api(sendFeedback, { body: { text, screenshotKey, device } });
+      unsent.forget();
       showToast(t('thanks'));
       goBack();
     } catch (error) {

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, panelSurface, space } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,11 +13,20 @@ interface Props {
   role?: 'button' | 'tab' | 'radio';
   /** Shares the spare width of its row. */
   grow?: boolean;
+  onLayout?: ViewProps['onLayout'];
 }
 
 const stateAttribute = { button: 'aria-pressed', tab: 'aria-selected', radio: 'aria-checked' } as const;
 
-export function Chip({ label, onPress, selected = false, icon, role = 'button', grow }: Props): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  role = 'button',
+  grow,
+  onLayout,
+}: Props): ReactElement {
   const ink = selected ? 'onPrimary' : 'muted';
   return (
     <Touchable
@@ -26,11 +35,12 @@ export function Chip({ label, onPress, selected = false, icon, role = 'button', 
       accessibilityState={{ selected }}
       {...{ [stateAttribute[role]]: selected }}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={[styles.target, grow && styles.grow]}
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon path={icon} size={16} color={ink} />}
-        <Text variant="label" color={ink} numberOfLines={1}>
+        <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -38,10 +48,17 @@ export function Chip({ label, onPress, selected = false, icon, role = 'button', 
   );
 }
 
+interface RowProps extends Pick<ViewProps, 'onLayout'> {
+  children: ReactNode;
+  gutter?: boolean;
+  ref?: Ref<ScrollView>;
+}
+
 /** Chips in one line that scrolls sideways. With `gutter` it runs from edge to edge of an unpadded screen. */
-export function ChipRow({ children, gutter }: { children: ReactNode; gutter?: boolean }): ReactElement {
+export function ChipRow({ children, gutter, ...scroller }: RowProps): ReactElement {
   return (
     <ScrollView
+      {...scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -65,6 +82,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.between,
   },
+  // One long name must not hide that the row goes on.
+  label: { maxWidth: 220 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexGrow: 1, gap: space.sm },

@@ -23,7 +23,7 @@ export function ListRow({ title, subtitle, icon, left, value, right, onPress, da
   const content = (
     <>
       {left ?? (icon && <Icon path={icon} size={20} color={danger ? 'red' : 'primary'} />)}
-      <View style={styles.texts}>
+      <View style={value ? styles.beforeValue : styles.texts}>
         <Text variant="strong" color={danger ? 'red' : 'text'}>
           {title}
         </Text>
@@ -60,5 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  // A long value wraps before the title does.
+  beforeValue: { maxWidth: '55%' },
+  value: { flex: 1, textAlign: 'right' },
 });

@@ -1,6 +1,6 @@
 import { mdiAlertCircleOutline, mdiCheckCircleOutline, mdiInformationOutline } from '@mdi/js';
 import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, Modal, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, panelSurface, radius, sizes, space, type Accent } from '@/constants/theme';
 import { useCommonText } from '@/locales/common';
@@ -42,6 +42,9 @@ function Toast(): ReactElement | null {
 function Dialog(): ReactElement | null {
   const t = useCommonText();
   const question = useOverlays((overlays) => overlays.question);
+  useEffect(() => {
+    if (question) Keyboard.dismiss();
+  }, [question]);
   if (!question) return null;
   const decline = (): void => question.answer(false);
   return (
@@ -52,7 +55,7 @@ function Dialog(): ReactElement | null {
       aria-label={question.title}
       onRequestClose={decline}
     >
-      <View style={styles.scrim}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.dialogPlace}>
         <View style={styles.dialog}>
           <Text role="heading" variant="heading">
             {question.title}
@@ -67,7 +70,7 @@ function Dialog(): ReactElement | null {
             <Button variant="ghost" label={question.cancelLabel ?? t('cancel')} onPress={decline} />
           </View>
         </View>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
@@ -104,12 +107,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   toastText: { flex: 1 },
-  scrim: {
-    flex: 1,
+  scrim: { backgroundColor: colors.scrim },
+  dialogPlace: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.gutter,
-    backgroundColor: colors.scrim,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xxl,
   },
   dialog: {
     ...panelSurface,

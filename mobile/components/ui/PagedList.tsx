@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { itemsOf, type PagedQuery } from '@/hooks/paging';
@@ -8,7 +8,7 @@ import { errorText } from '@/services/errorText';
 import { isRefusal } from '@/services/apiError';
 import { Notice } from './Notice';
 import { QueryPlaceholder } from './QueryView';
-import { useRefresh } from './Refresh';
+import { useHeaderRefresh, usePullToRefresh } from './Refresh';
 import { Spinner } from './Spinner';
 
 interface Props<Item, Row> extends Omit<FlashListProps<Row>, 'data'> {
@@ -20,6 +20,7 @@ interface Props<Item, Row> extends Omit<FlashListProps<Row>, 'data'> {
   empty: ReactElement;
   /** Rows touch each other instead of standing apart as panels. */
   joined?: boolean;
+  ref?: Ref<FlashListRef<Row>>;
 }
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
@@ -35,9 +36,11 @@ export function PagedList<Item, Row = Item>({
   ...list
 }: Props<Item, Row>): ReactElement {
   const t = useCommonText();
-  const refresh = useRefresh(query.refetch);
+  const refreshControl = usePullToRefresh(query.refetch);
+  useHeaderRefresh(query.refetch);
   const data = isRefusal(query.error) ? undefined : query.data;
   const shown = useMemo(() => rows ?? (itemsOf(data) as unknown as Row[]), [rows, data]);
+  const isStale = data !== undefined && query.isRefetchError;
   const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
 
   return (
@@ -49,16 +52,15 @@ export function PagedList<Item, Row = Item>({
       keyboardShouldPersistTaps="handled"
       // New rows at the top should come into view, not stay above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refresh.control}
+      refreshControl={refreshControl}
       onEndReached={
         query.hasNextPage && !query.isFetching && !query.isFetchNextPageError ? loadMore : undefined
       }
       onEndReachedThreshold={1}
       ListHeaderComponent={
-        <View style={[styles.header, Boolean(header) && !refresh.button && styles.headerEnd]}>
+        <View style={[styles.header, (Boolean(header) || isStale) && styles.headerEnd]}>
           {header}
-          {data && query.isRefetchError && <Notice accent="amber" message={t('stale')} />}
-          {shown.length > 0 && refresh.button}
+          {isStale && <Notice accent="amber" message={t('stale')} />}
         </View>
       }
       ListEmptyComponent={data ? empty : <QueryPlaceholder query={query} />}
@@ -72,7 +74,6 @@ export function PagedList<Item, Row = Item>({
               action={{ label: t('retry'), onPress: loadMore }}
             />
           )}
-          {data && shown.length === 0 && refresh.button}
         </View>
       }
       {...list}

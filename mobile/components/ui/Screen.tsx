@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, tint } from '@/constants/theme';
 import { useCommonText } from '@/locales/common';
 import { useIsOnline } from '@/services/connectivity';
-import { useRefresh } from './Refresh';
+import { useFocusedFieldInView } from './focusedField';
+import { RefreshScope, usePullToRefresh } from './Refresh';
 import { Text } from './Text';
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
   footer?: ReactNode;
   /** False for a list or a map, which fills the screen and brings its own gutter. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   onRefresh?: () => unknown;
   children?: ReactNode;
 }
@@ -31,7 +32,10 @@ export function Screen({
   const t = useCommonText();
   const insets = useSafeAreaInsets();
   const online = useIsOnline();
-  const refresh = useRefresh(onRefresh);
+  const refreshControl = usePullToRefresh(onRefresh);
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scroller = scrollRef ?? ownScrollRef;
+  const fieldInView = useFocusedFieldInView(scroller);
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       {/* Android draws edge to edge and no longer resizes the window, so it needs the padding too. */}
@@ -41,20 +45,22 @@ export function Screen({
             {t('offline')}
           </Text>
         )}
-        {header}
-        {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refresh.control}
-          >
-            {children}
-            {refresh.button}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        <RefreshScope reload={onRefresh}>
+          {header}
+          {scroll ? (
+            <ScrollView
+              ref={scroller}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              {...fieldInView}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+        </RefreshScope>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { space } from '@/constants/theme';
 import { Chip, ChipRow } from './Chip';
 
@@ -13,7 +13,7 @@ interface Props<Value extends string> {
   gutter?: boolean;
 }
 
-/** Fills the width, and scrolls sideways when the labels need more. */
+/** Fills the width, and scrolls sideways when the labels need more, to where the chosen one shows. */
 export function Segments<Value extends string>({
   options,
   value,
@@ -21,8 +21,20 @@ export function Segments<Value extends string>({
   choiceLabel,
   gutter,
 }: Props<Value>): ReactElement {
+  const row = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [centres, setCentres] = useState<Partial<Record<Value, number>>>({});
+  const centre = centres[value];
+  useEffect(() => {
+    if (centre === undefined || width === 0) return;
+    row.current?.scrollTo({
+      x: Math.max(0, centre + (gutter ? space.gutter : 0) - width / 2),
+      animated: false,
+    });
+  }, [centre, width, gutter]);
+
   return (
-    <ChipRow gutter={gutter}>
+    <ChipRow ref={row} gutter={gutter} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View role={choiceLabel ? 'radiogroup' : 'tablist'} aria-label={choiceLabel} style={styles.group}>
         {options.map((option) => (
           <Chip
@@ -31,6 +43,9 @@ export function Segments<Value extends string>({
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCentres((known) => ({ ...known, [option.value]: layout.x + layout.width / 2 }))
+            }
             grow
           />
         ))}

@@ -1,4 +1,5 @@
-import { lazy, Suspense, type ReactElement, type ReactNode } from 'react';
+import { lazy, type ReactElement, type ReactNode } from 'react';
+import { WhenLoaded } from './WhenLoaded';
 
 export interface SheetProps {
   open: boolean;
@@ -16,8 +17,8 @@ const SheetPanel = lazy(() => import('./SheetPanel'));
 
 export function Sheet(props: SheetProps): ReactElement | null {
   return props.open ? (
-    <Suspense>
+    <WhenLoaded>
       <SheetPanel {...props} />
-    </Suspense>
+    </WhenLoaded>
   ) : null;
 }

@@ -3,8 +3,9 @@ import { mdiClose } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, radius, space } from '@/constants/theme';
+import { useBackCloses } from '@/hooks/backButton';
 import { useCommonText } from '@/locales/common';
 import { IconButton } from './IconButton';
 import { Overlays } from './Overlays';
@@ -18,7 +19,7 @@ const slide = { duration: 200 };
 const Ground = (): ReactElement => <View style={styles.ground} />;
 const Grip = (): ReactElement => <View style={styles.grip} />;
 
-export default function SheetPanel({ onClose, title, tall, inline, children }: SheetProps): ReactElement {
+function Sliding({ onClose, title, tall, inline, children }: SheetProps): ReactElement {
   const t = useCommonText();
   const insets = useSafeAreaInsets();
   const bottom = { paddingBottom: insets.bottom + space.md };
@@ -31,7 +32,7 @@ export default function SheetPanel({ onClose, title, tall, inline, children }: S
       <IconButton icon={mdiClose} label={t('close')} color="muted" onPress={onClose} />
     </Row>
   );
-  const sheet = (
+  return (
     <BottomSheet
       // As one accessible element, it would hide its controls from screen readers.
       accessible={false}
@@ -63,29 +64,46 @@ export default function SheetPanel({ onClose, title, tall, inline, children }: S
       )}
     </BottomSheet>
   );
+}
 
-  if (inline) {
-    return (
-      <GestureHandlerRootView role="region" aria-label={title} style={styles.inline}>
-        {sheet}
-      </GestureHandlerRootView>
-    );
-  }
+function InlineSheet(props: SheetProps): ReactElement {
+  useBackCloses(props.onClose);
+  return (
+    <GestureHandlerRootView role="region" aria-label={props.title} style={styles.inline}>
+      <Sliding {...props} />
+    </GestureHandlerRootView>
+  );
+}
+
+function ModalContent(props: SheetProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <GestureHandlerRootView style={[styles.scrim, { paddingTop: top }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={props.onClose} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <View style={styles.column}>
+          <Sliding {...props} />
+        </View>
+      </KeyboardAvoidingView>
+      <Overlays />
+    </GestureHandlerRootView>
+  );
+}
+
+export default function SheetPanel(props: SheetProps): ReactElement {
+  if (props.inline) return <InlineSheet {...props} />;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
     >
-      <GestureHandlerRootView style={[styles.scrim, { paddingTop: insets.top }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView behavior="padding" style={styles.column}>
-          <View style={styles.column}>{sheet}</View>
-        </KeyboardAvoidingView>
-        <Overlays />
-      </GestureHandlerRootView>
+      {/* It covers the tab bar, so it measures its own insets: a tab's screen has none at the bottom. */}
+      <SafeAreaProvider>
+        <ModalContent {...props} />
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -5,6 +5,7 @@ import { space } from '@/constants/theme';
 import { useCommonText } from '@/locales/common';
 import { goBack } from '@/services/navigation';
 import { IconButton } from './IconButton';
+import { RefreshButton } from './Refresh';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -19,9 +20,10 @@ export function StackHeader({ title, right, onBack = goBack }: Props): ReactElem
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton icon={mdiArrowLeft} label={t('back')} onPress={onBack} />
-      <Text role={title ? 'heading' : undefined} variant="strong" numberOfLines={1} style={styles.title}>
+      <Text role={title ? 'heading' : undefined} variant="strong" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
+      <RefreshButton />
       {right}
     </Row>
   );

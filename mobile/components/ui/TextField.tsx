@@ -1,6 +1,6 @@
 import { mdiEyeOffOutline, mdiEyeOutline } from '@mdi/js';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { colors, radius, sizes, space, typography } from '@/constants/theme';
 import { useCommonText } from '@/locales/common';
 import { Icon } from './Icon';
@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   tall: { minHeight: 104, maxHeight: 240, textAlignVertical: 'top' },
-  growing: { maxHeight: 120 },
+  growing: { maxHeight: 120, ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }) },
   unit: { paddingRight: space.between },
 });

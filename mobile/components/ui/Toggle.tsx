@@ -23,13 +23,14 @@ export function Toggle({ label, hint, icon, value, onChange, disabled }: Props):
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
+      style={styles.row}
     >
       <ListRow
         title={label}
         subtitle={hint}
         icon={icon}
         right={
-          <View style={[styles.track, value && styles.trackOn]}>
+          <View style={[styles.track, value && styles.trackOn, disabled && styles.dimmed]}>
             <View style={[styles.knob, value && styles.knobOn]} />
           </View>
         }
@@ -39,6 +40,9 @@ export function Toggle({ label, hint, icon, value, onChange, disabled }: Props):
 }
 
 const styles = StyleSheet.create({
+  // The hint may say why the switch is disabled, so only the switch dims.
+  row: { opacity: 1 },
+  dimmed: { opacity: 0.4 },
   track: {
     width: 46,
     padding: 3,

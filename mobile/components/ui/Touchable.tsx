@@ -13,9 +13,9 @@ export function Touchable({ style, ...rest }: Props): ReactElement {
       role="button"
       style={({ pressed }) => [
         styles.target,
+        rest.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        rest.disabled && styles.disabled,
       ]}
       {...rest}
     />
