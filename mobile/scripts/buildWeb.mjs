@@ -16,8 +16,15 @@ await rm(join(output, 'metadata.json'));
 // See services/sharedChunk.ts.
 const pageFile = join(output, 'index.html');
 const page = await readFile(pageFile, 'utf8');
-const sharedScript = /<script src="([^"]*__common[^"]*)" defer><\/script>/;
-await writeFile(pageFile, page.replace(sharedScript, '<meta name="shared-chunk" content="$1" />'));
+const sharedScript = /<script src="[^"]*__common[^"]*" defer><\/script>/;
+const scripts = '_expo/static/js/web';
+const scriptNames = await readdir(join(output, scripts));
+const chunkTags = ['__common', 'feed', 'waters', 'LeafletMap'].map((chunk) => {
+  const name = scriptNames.find((file) => file.startsWith(`${chunk}-`));
+  if (!name) throw new Error(`The export has no ${chunk} chunk.`);
+  return `<meta name="chunk:${chunk}" content="/${scripts}/${name}" />`;
+});
+await writeFile(pageFile, page.replace(sharedScript, chunkTags.join('')));
 
 // With this hint, Chromium compiles the first script on another thread while it downloads.
 const entryFile = join(output, [...page.matchAll(/<script src="([^"]+)"/g)].at(-1)[1]);

@@ -13,6 +13,12 @@ void i18n.use(initReactI18next).init({
   nsSeparator: false,
   // React escapes what it renders. Users' text in a value is never read as a placeholder.
   interpolation: { escapeValue: false, skipOnVariables: true },
+  saveMissing: true,
+  missingKeyHandler: (_languages, subject, key) => console.error(`Missing text ${subject}:${key}`),
+  missingInterpolationHandler(text) {
+    console.error(`Missing value in "${text}"`);
+    return '';
+  },
   react: { useSuspense: false },
 });
 usePreferences.subscribe(({ language }) => {
