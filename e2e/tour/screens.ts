@@ -64,6 +64,7 @@ const links: Record<Visitor, Record<string, string>> = {
     'pro-offer': '/pro',
     settings: '/settings',
     'settings-blocked': '/settings/blocked',
+    'settings-data': '/settings/data',
     'settings-delete-account': '/settings/delete-account',
     'settings-feedback': '/settings/feedback',
     'settings-notifications': '/settings/notifications',
@@ -80,6 +81,7 @@ const links: Record<Visitor, Record<string, string>> = {
   moderator: {
     'moderation-open': '/moderation',
     'moderation-actioned': '/moderation?segment=actioned',
+    'moderation-bans': '/moderation?segment=bans',
     'moderation-feedback': '/moderation?segment=feedback',
   },
 };

@@ -1,5 +1,5 @@
 import type { Route } from '@petri/contract/route';
-import axios, { AxiosError } from 'axios';
+import axios, { AxiosError, type AxiosAdapter } from 'axios';
 
 interface Request {
   url: string;
@@ -17,7 +17,16 @@ class Refusal {
 }
 
 const handlers = new Map<Route, Handler>();
-afterEach(() => handlers.clear());
+let fallback: AxiosAdapter | undefined;
+afterEach(() => {
+  handlers.clear();
+  fallback = undefined;
+});
+
+/** Sends what has no answer to a real server, for the rest of the test. */
+export function otherwiseAsk(server: AxiosAdapter): void {
+  fallback = server;
+}
 
 /** Answers a route for the rest of the test. A route without an answer fails as if there were no signal. */
 export function answer(route: Route, handler: Handler): jest.Mock {
@@ -39,6 +48,7 @@ axios.defaults.adapter = async (config) => {
         route.method === method.toUpperCase() &&
         new RegExp(`^${route.path.replace(/:\w+/g, '[^/]+')}$`).test(url),
     ) ?? [];
+  if (!handler && fallback) return fallback(config);
   if (!handler) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
   const body = typeof data === 'string' ? JSON.parse(data) : data;
   const result = await handler({ url, query: params, body, headers: headers.toJSON() });
