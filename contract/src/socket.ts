@@ -22,8 +22,8 @@ export type ServerFrame =
   | { type: 'ready' }
   | { type: 'pong' }
   | { type: 'push'; notificationId?: string }
-  /** Everything up to now has been delivered; new messages follow as they come. */
-  | { type: 'join'; groupId: string }
+  /** Everything up to now has been delivered; new messages follow. After a gap, it names earlier ones that are hidden. */
+  | { type: 'join'; groupId: string; hiddenIds?: string[] }
   /** Older first. Without `beforeId` it is the newest page. */
   | { type: 'history'; groupId: string; beforeId?: string; messages: ChatMessage[]; hasOlder: boolean }
   | { type: 'message'; message: ChatMessage }

@@ -33,6 +33,11 @@ export function afterFrame(log: ChatLog, groupId: string, frame: Frame): ChatLog
     const isNext = frame.message.sequence > (known.at(-1)?.sequence ?? 0);
     return withoutConfirmed(isNext ? { ...log, messages: [...known, frame.message] } : log, [frame.message]);
   }
+  if (frame.type === 'join' && frame.groupId === groupId) {
+    // One that is known as hidden is the reader's own, and stays with its reason.
+    const kept = known.filter(({ id, status }) => status === 'hidden' || !frame.hiddenIds?.includes(id));
+    return kept.length < known.length ? { ...log, messages: kept } : log;
+  }
   if (frame.type === 'error' && frame.messageId) {
     const outgoing = log.outgoing.map((item) =>
       item.input.id === frame.messageId ? { ...item, refusal: frame.message } : item,

@@ -2,6 +2,7 @@ import { chatLimits } from '@petri/contract/chat';
 import type { ClientFrame } from '@petri/contract/socket';
 import type { Viewer } from '../accounts/sessions';
 import { notAMember } from '../clubs/notAMember';
+import { hiddenMessageIds } from '../moderation/outdatedChats';
 import { perApp, type AppContext } from '../platform/context';
 import { orNotFound } from '../platform/errors';
 import { eventsMissed } from '../platform/events';
@@ -96,7 +97,8 @@ class ChatRooms {
     this.seats.set(peer, { userId: viewer.id, groupId, delivered });
     this.byGroup.add(groupId, peer);
     await this.deliver(peer, viewer);
-    peer.send({ type: 'join', groupId });
+    const hiddenIds = afterId ? await hiddenMessageIds(db, groupId, delivered) : undefined;
+    peer.send({ type: 'join', groupId, hiddenIds });
   }
 
   private async deliver(peer: Peer, viewer: Viewer): Promise<void> {

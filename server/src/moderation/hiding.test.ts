@@ -148,6 +148,9 @@ test('open chats lose a hidden message, and get it back', async () => {
   await report(reader, target);
   await hide(moderator, target);
   expect(await reloaded()).toEqual([]);
+  await chat.next('join');
+  chat.send({ type: 'join', groupId, afterId: target.targetId });
+  expect((await chat.next('join')).hiddenIds).toEqual([target.targetId]);
   await restore(moderator, target);
   expect(await reloaded()).toEqual([target.targetId]);
 });
