@@ -53,7 +53,7 @@ export const useModerationText = defineTexts('moderation', {
     open: 'Offen',
     actioned: 'Verborgen',
     feedback: 'Feedback',
-    bans: 'Sperren',
+    bans: 'Gesperrt',
     openEmpty: 'Keine Meldungen',
     openEmptyHint: 'Meldungen erscheinen hier, sobald sie eingehen.',
     actionedEmpty: 'Nichts verborgen',

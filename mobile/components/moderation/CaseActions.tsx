@@ -1,6 +1,7 @@
 import { lockThread } from '@petri/contract/forum';
 import { hideContent, liftBan, restoreContent, type ModerationCase } from '@petri/contract/moderation';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -42,23 +43,41 @@ export function CaseActions({
   return (
     <Row wrap>
       <DecisionButton
+        style={styles.action}
         label={t(hidden ? 'restore' : isOpen ? 'dismiss' : 'closeCase')}
         send={() => api(restoreContent, { body: { targetType, targetId } })}
       />
       {content && isOpen && (
-        <Button compact variant="danger" label={hideLabel} onPress={() => setAsking('hide')} />
+        <Button
+          style={styles.action}
+          compact
+          variant="danger"
+          label={hideLabel}
+          onPress={() => setAsking('hide')}
+        />
       )}
       {threadId && (
         <DecisionButton
+          style={styles.action}
           label={forumText(threadLocked ? 'unlock' : 'lock')}
           send={() => api(lockThread, { params: { id: threadId }, body: { locked: !threadLocked } })}
         />
       )}
       {author &&
         (isBanned ? (
-          <DecisionButton label={t('liftBan')} send={() => api(liftBan, { params: { id: author.id } })} />
+          <DecisionButton
+            style={styles.action}
+            label={t('liftBan')}
+            send={() => api(liftBan, { params: { id: author.id } })}
+          />
         ) : (
-          <Button compact variant="danger" label={t('ban')} onPress={() => setAsking('ban')} />
+          <Button
+            style={styles.action}
+            compact
+            variant="danger"
+            label={t('ban')}
+            onPress={() => setAsking('ban')}
+          />
         ))}
       <Sheet open={asking === 'hide'} onClose={close} title={hideLabel}>
         {isProfile && <Text color="muted">{t('resetProfileHint')}</Text>}
@@ -76,3 +95,5 @@ export function CaseActions({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

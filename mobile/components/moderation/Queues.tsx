@@ -2,6 +2,7 @@ import { mdiShieldCheckOutline } from '@mdi/js';
 import { listFeedback } from '@petri/contract/feedback';
 import { liftBan, listBans, listCases } from '@petri/contract/moderation';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AnglerLink } from '@/components/anglers/AnglerLink';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -53,13 +54,15 @@ export function BanList(): ReactElement {
       query={query}
       empty={<EmptyQueue queue="bans" />}
       renderItem={({ item }) => (
-        <Panel key={item.id}>
-          <Row>
-            <AnglerLink angler={item} caption={t('bannedUntil', { until: format.dateTime(item.until) })} />
-          </Row>
-          <Text>{item.reason}</Text>
-          <DecisionButton label={t('liftBan')} send={() => api(liftBan, { params: { id: item.id } })} />
-        </Panel>
+        <View key={item.id} role="group" aria-label={item.displayName}>
+          <Panel>
+            <Row>
+              <AnglerLink angler={item} caption={t('bannedUntil', { until: format.dateTime(item.until) })} />
+            </Row>
+            <Text>{item.reason}</Text>
+            <DecisionButton label={t('liftBan')} send={() => api(liftBan, { params: { id: item.id } })} />
+          </Panel>
+        </View>
       )}
     />
   );

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useRequireAccount } from '@/hooks/account';
 import { useReportText } from '@/locales/reports';
 import { api } from '@/services/api';
+import { queryClient } from '@/services/queryClient';
 import { showToast } from '@/store/overlays';
 import { ReasonForm } from './ReasonForm';
 
@@ -20,6 +21,8 @@ export function ReportButton({ targetType, targetId }: Target): ReactElement {
     if (target) await api(createReport, { body: { ...target, reason } });
     setTarget(undefined);
     showToast(t('sent'));
+    // This report may have been the one that hides it.
+    void queryClient.invalidateQueries();
   }
 
   return (

@@ -18,6 +18,7 @@ export const legalSubject: Subject = {
 
     // Not earlier, or every `petri` command would say it too.
     router.fastify.addHook('onListen', async () => {
+      if (settings.PETRI_MODE === 'demo') return;
       for (const page of legalPages.filter((name) => !pages.includes(name))) {
         const names = languages.map((language) => fileNameOf(page, language)).join(' or ');
         log.warn(`The app links no ${page} page, because ${folder} (LEGAL_DIR) has no ${names}.`);

@@ -10,7 +10,9 @@ export const ownDataSubject: Subject = {
   routes(router, context) {
     router.handle(downloadOwnData, async ({ viewer, reply }) => {
       await spend(context, downloadsPerUser, viewer.id);
-      reply.type(ownDataFile.type).header('content-disposition', `attachment; filename="${ownDataFile.name}"`);
+      reply
+        .type(ownDataFile.type)
+        .header('content-disposition', `attachment; filename="${ownDataFile.name}"`);
       return ownDataArchive(context, viewer.id);
     });
   },
