@@ -85,7 +85,9 @@ async function render(read: ReadUpload): Promise<Renditions> {
       .resize(fitting(size))
       .jpeg({ quality: photoLimits.jpegQuality * 100 })
       .toBuffer();
-  return Promise.all(photoSizes.map(async (size) => [size, await encode(size)] as [PhotoSize, Buffer]));
+  const renditions: Renditions = [];
+  for (const size of photoSizes) renditions.push([size, await encode(size)]);
+  return renditions;
 }
 
 // More would multiply the memory, and take all four threads that Node also reads files with.
