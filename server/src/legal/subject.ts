@@ -1,5 +1,6 @@
 import { languages } from '@petri/contract/language';
 import { getLegalPage, legalPages, listLegalPages } from '@petri/contract/legal';
+import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import * as z from 'zod';
 import { orNotFound } from '../platform/errors';
@@ -8,7 +9,9 @@ import { readSettings } from '../platform/settings';
 import type { Subject } from '../platform/subject';
 import { fileNameOf, readLegalFiles } from './legalFiles';
 
-const legalSettings = z.object({ LEGAL_DIR: z.string().optional() });
+const legalSettings = z.object({
+  LEGAL_DIR: z.string().refine(existsSync, 'there is no such folder').optional(),
+});
 
 export const legalSubject: Subject = {
   async routes(router, { env, settings, log }) {

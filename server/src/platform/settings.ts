@@ -7,7 +7,9 @@ export type Environment = Record<string, string | undefined>;
 
 /** Reads environment variables. A bad one stops the start with its name; an empty one is unset. */
 export function readSettings<Shape extends z.ZodType>(shape: Shape, env: Environment): z.output<Shape> {
-  const result = shape.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  const result = shape.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)), {
+    error: ({ input }) => (input === undefined ? 'must be set too' : undefined),
+  });
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `Setting ${String(issue.path[0])}: ${issue.message}`);
   throw new OperatorError(problems.join('\n'));
