@@ -26,7 +26,11 @@ export async function publishCatch(node: Node, as: Account, photoKeys?: string[]
 
 export async function connect(node: Node, as: Account): Promise<Socket> {
   const client = await openSocket(node.origin, as.token);
-  onTestFinished(() => client.socket.terminate());
+  const heartbeat = setInterval(() => client.send({ type: 'ping' }), 25_000);
+  onTestFinished(() => {
+    clearInterval(heartbeat);
+    client.socket.terminate();
+  });
   await client.next('ready');
   return client;
 }

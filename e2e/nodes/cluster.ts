@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
-import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
 import { startPostgres } from '../../scripts/postgresServer.mjs';
 import { httpClient } from '../../server/testing/httpClient';
 import { builtPetri, processEnvironment, repository, startProcess } from '../../server/testing/serverProcess';
@@ -81,6 +81,9 @@ async function openCluster(extraSettings: NodeJS.ProcessEnv, cleanups: Cleanup[]
 
   await query('create role a superuser login; create role b superuser login');
   const [a, b] = await Promise.all([startNode('a'), startNode('b')]);
+  // The first round of recurring jobs writes to tables that tests hold.
+  const openJobs = () => query('select name from jobs where attempts > 0 or run_at <= now()');
+  await vi.waitUntil(async () => (await openJobs()).length === 0, { timeout: 90_000, interval: 100 });
   return { a, b, s3, postgres, folder, query, startNode, petri, holdWrites };
 }
 

@@ -26,9 +26,9 @@ test('a node is killed during chat, and no message is lost or doubled', async ()
   for (const { id, text } of drafts.slice(0, 25)) club.say(annas, text, id);
   for (const text of bensTexts) club.say(bens, text);
   await expect.poll(() => textsOf(annas), { interval: 1 }).toContain('anna 10');
+  const killed = a.stop('SIGKILL');
   for (const { id, text } of drafts.slice(25)) club.say(annas, text, id);
-  await a.stop('SIGKILL');
-  await annas.closed;
+  await Promise.all([killed, annas.closed]);
 
   // As the app does: go on from the last message, and send again what was not confirmed.
   const again = await club.enter(b, anna, messagesOf(annas).at(-1)!.id);
