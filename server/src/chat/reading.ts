@@ -5,61 +5,68 @@ import type { Viewer } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { notBlocked } from '../moderation/notBlocked';
 import type { Database } from '../platform/database/database';
+import { prepared } from '../platform/database/prepared';
 import { chatMessages } from './tables';
 
+const { placeholder } = sql;
+const beyondAnySequence = 2 ** 31 - 1;
+
 /** The rule for who reads a message and sees its photo, among the members of its club. */
-function messageVisibleTo(viewerId: string): SQL | undefined {
-  return and(
-    or(eq(chatMessages.status, 'visible'), eq(chatMessages.senderId, viewerId)),
-    notBlocked(viewerId, chatMessages.senderId),
+const visibleToViewer = and(
+  or(eq(chatMessages.status, 'visible'), eq(chatMessages.senderId, placeholder('viewerId'))),
+  notBlocked(placeholder('viewerId'), chatMessages.senderId),
+);
+
+/** Reads up to a page and one more of the messages of `clubId`. */
+function reader(name: string, where: SQL | undefined, order = asc) {
+  const statement = prepared(name, (db) =>
+    db
+      .select({ ...getTableColumns(chatMessages), sender: authorColumns })
+      .from(chatMessages)
+      .leftJoin(users, eq(users.id, chatMessages.senderId))
+      .where(and(eq(chatMessages.clubId, placeholder('clubId')), where))
+      .orderBy(order(chatMessages.sequence))
+      .limit(chatLimits.page + 1),
   );
+  return async (...call: Parameters<typeof statement>): Promise<ChatMessage[]> =>
+    (await statement(...call)).map(({ clubId, sentAt, ...row }) => ({
+      ...row,
+      groupId: clubId,
+      sentAt: sentAt.toISOString(),
+    }));
 }
 
-async function readWhere(db: Database, where: SQL | undefined, order: SQL): Promise<ChatMessage[]> {
-  const rows = await db
-    .select({ ...getTableColumns(chatMessages), sender: authorColumns })
-    .from(chatMessages)
-    .leftJoin(users, eq(users.id, chatMessages.senderId))
-    .where(where)
-    .orderBy(order)
-    .limit(chatLimits.page + 1);
-  return rows.map(({ clubId, sentAt, ...row }) => ({
-    ...row,
-    groupId: clubId,
-    sentAt: sentAt.toISOString(),
-  }));
-}
+// Catching up takes a while, and what is said after the viewer left or signed out is not theirs.
+const viewerIsStillThere = sql`exists (select from sessions join users member on member.id = sessions.user_id
+  where sessions.id = ${placeholder('sessionId')} and member.club_id = ${placeholder('clubId')})`;
 
-async function read(
-  db: Database,
-  viewer: Viewer,
-  range: SQL | undefined,
-  order: SQL,
-): Promise<ChatMessage[]> {
-  if (!viewer.clubId) return [];
-  return readWhere(
-    db,
-    and(eq(chatMessages.clubId, viewer.clubId), range, messageVisibleTo(viewer.id)),
-    order,
-  );
-}
+const place = placeholder('sequence');
+const readAt = reader('chat_message_at', eq(chatMessages.sequence, place));
+const readById = reader('chat_message_by_id', and(eq(chatMessages.id, placeholder('id')), visibleToViewer));
+const readBefore = reader(
+  'chat_messages_before',
+  and(lt(chatMessages.sequence, place), visibleToViewer),
+  desc,
+);
+const readAfter = reader(
+  'chat_messages_after',
+  and(gt(chatMessages.sequence, place), visibleToViewer, viewerIsStillThere),
+);
+
+const valuesOf = ({ id, clubId, sessionId }: Viewer) => ({ viewerId: id, clubId, sessionId });
 
 /** The next few messages of the viewer's club. More than a page means that others may follow. */
 export function messagesAfter(db: Database, viewer: Viewer, sequence: number): Promise<ChatMessage[]> {
-  // Catching up takes a while, and what is said after the viewer left or signed out is not theirs.
-  const isStillThere = sql`exists (select from sessions join users member on member.id = sessions.user_id
-    where sessions.id = ${viewer.sessionId} and member.club_id = ${viewer.clubId})`;
-  return read(db, viewer, and(gt(chatMessages.sequence, sequence), isStillThere), asc(chatMessages.sequence));
+  return readAfter(db, { ...valuesOf(viewer), sequence });
 }
 
-/** One message for a whole club, with `messageVisibleTo` as a test that needs no query for each member. */
+/** One message for a whole club, with `visibleToViewer` as a test that needs no query for each member. */
 export async function messageForClub(
   db: Database,
   clubId: string,
   sequence: number,
 ): Promise<{ message: ChatMessage; isVisibleTo(memberId: string): boolean } | undefined> {
-  const place = and(eq(chatMessages.clubId, clubId), eq(chatMessages.sequence, sequence));
-  const [message] = await readWhere(db, place, asc(chatMessages.sequence));
+  const [message] = await readAt(db, { clubId, sequence });
   if (!message) return undefined;
   const { senderId, status } = message;
   const { rows } = await db.execute<{ id: string }>(sql`
@@ -74,17 +81,16 @@ export async function messageById(
   viewer: Viewer,
   id: string,
 ): Promise<ChatMessage | undefined> {
-  return (await read(db, viewer, eq(chatMessages.id, id), asc(chatMessages.sequence)))[0];
+  return (await readById(db, { ...valuesOf(viewer), id }))[0];
 }
 
 /** The page before a sequence, or the newest page; older first. */
 export async function pageBefore(
   db: Database,
   viewer: Viewer,
-  sequence?: number,
+  sequence = beyondAnySequence,
 ): Promise<{ messages: ChatMessage[]; hasOlder: boolean }> {
-  const range = sequence === undefined ? undefined : lt(chatMessages.sequence, sequence);
-  const found = await read(db, viewer, range, desc(chatMessages.sequence));
+  const found = await readBefore(db, { ...valuesOf(viewer), sequence });
   return { messages: found.slice(0, chatLimits.page).reverse(), hasOlder: found.length > chatLimits.page };
 }
 

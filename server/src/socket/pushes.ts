@@ -1,8 +1,9 @@
 import type { ServerFrame } from '@petri/contract/socket';
-import { and, desc, eq, gte } from 'drizzle-orm';
+import { and, desc, eq, gte, sql } from 'drizzle-orm';
 import type { Viewer } from '../accounts/sessions';
 import { stands } from '../notifications/reading';
 import { notifications, pushRegistrations } from '../notifications/tables';
+import { prepared } from '../platform/database/prepared';
 import type { Peer } from './peer';
 
 /** Older ones are in the list of notifications, and a flood of banners would help nobody. */
@@ -20,21 +21,29 @@ export function sendUnlessRepeated(peer: Peer, frame: ServerFrame): void {
   peer.send(frame);
 }
 
-/** Sends the unread notifications that this socket should have been pushed while its node heard no events. */
-export async function resendMissedPushes(viewer: Viewer, peer: Peer): Promise<void> {
-  const newest = await peer.context.db
+const newestSince = prepared('notifications_since', (db) =>
+  db
     .select({ id: notifications.id, read: notifications.read, stands })
     .from(notifications)
-    .innerJoin(pushRegistrations, eq(pushRegistrations.sessionId, viewer.sessionId))
+    .innerJoin(pushRegistrations, eq(pushRegistrations.sessionId, sql.placeholder('sessionId')))
     .where(
       and(
-        eq(notifications.userId, viewer.id),
-        gte(notifications.createdAt, peer.openedAt),
+        eq(notifications.userId, sql.placeholder('userId')),
+        gte(notifications.createdAt, sql`${sql.placeholder('since')}::timestamptz`),
         gte(notifications.createdAt, pushRegistrations.createdAt),
       ),
     )
     .orderBy(desc(notifications.createdAt))
-    .limit(mostResent);
+    .limit(mostResent),
+);
+
+/** Sends the unread notifications that this socket should have been pushed while its node heard no events. */
+export async function resendMissedPushes({ id: userId, sessionId }: Viewer, peer: Peer): Promise<void> {
+  const newest = await newestSince(peer.context.db, {
+    userId,
+    sessionId,
+    since: peer.openedAt.toISOString(),
+  });
   for (const { id, read, stands: isShown } of newest.reverse()) {
     if (isShown && !read) sendUnlessRepeated(peer, { type: 'push', notificationId: id });
   }
