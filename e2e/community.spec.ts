@@ -110,6 +110,15 @@ test('Nearby lists anglers by the distance between towns, and falls back to the 
   }
 
   const inStralsund = { permissions: ['geolocation'], geolocation: { latitude: 54.31, longitude: 13.08 } };
-  await expect(await nearby(inStralsund)).toHaveText([/Stralsund · same town/, /Rostock · about \d\d km/]);
+  const found = await nearby(inStralsund);
+  // The list recycles its rows, so their order shows on screen and not in the document.
+  const fromTop = () =>
+    found.evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.textContent)
+        .join(' | '),
+    );
+  await expect.poll(fromTop).toMatch(/^[^|]*Stralsund · same town \|[^|]*Rostock · about \d\d km$/);
   await expect(await nearby()).toHaveText([/Regen · about \d\d km/]);
 });

@@ -1,3 +1,4 @@
+import { openThread } from '@petri/contract/forum';
 import { expect, test } from './fixtures';
 
 test('an angler opens a thread, another replies, and a guest reads both', async ({ newUser, openAs }) => {
@@ -28,4 +29,15 @@ test('an angler opens a thread, another replies, and a guest reads both', async 
   await expect(guest.getByText('Braid or mono?')).toBeVisible();
   await expect(guest.getByText('Thin braid.')).toBeVisible();
   await expect(guest.getByRole('button', { name: 'Sign in to reply' })).toBeVisible();
+});
+
+test('a sent reply comes into view below a long post', async ({ newUser, openAs }) => {
+  const anna = await newUser();
+  const body = { category: 'general', title: 'A long story', text: 'Nothing bit.\n'.repeat(80) } as const;
+  const page = await openAs(anna, `/forum/thread/${(await anna.api(openThread, { body })).id}`);
+  const reply = page.getByRole('textbox', { name: 'Your reply' });
+  await reply.fill('And then one did.');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(reply).toHaveValue('');
+  await expect(page.getByText('And then one did.')).toBeInViewport();
 });

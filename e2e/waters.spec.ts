@@ -78,4 +78,7 @@ test("an added picture and a public catch's species show in the water's row", as
   const guest = await openAs(null, '/waters?segment=search');
   await guest.getByLabel('Water or town').fill('Kochelsee');
   await expect(guest.getByRole('button', { name: /^Kochelsee Lake.*Tench/ }).locator('img')).toBeVisible();
+
+  await guest.goto(`/water/${water.id}?tab=weather`);
+  await expect(guest.getByRole('tab', { name: 'Weather' })).toBeInViewport({ ratio: 0.9 });
 });

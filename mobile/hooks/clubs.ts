@@ -7,7 +7,13 @@ import {
   type Club,
 } from '@petri/contract/clubs';
 import type { Author } from '@petri/contract/profile';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useClubText } from '@/locales/clubs';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
@@ -21,7 +27,7 @@ export function useClubSearch(q: string): PagedQuery<Club> {
   return usePagedQuery(
     ['clubs', 'search', q],
     (cursor, signal) => api(searchClubs, { query: { q, cursor } }, { signal }),
-    passing,
+    { ...passing, placeholderData: keepPreviousData },
   );
 }
 

@@ -56,6 +56,7 @@ export default function ThreadScreen(): ReactElement {
       footer={thread && <ReplyBar thread={thread} onSent={() => void showReply()} />}
     >
       <PagedList
+        ref={list}
         query={posts}
         header={
           thread && (
