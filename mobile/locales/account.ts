@@ -36,7 +36,7 @@ export const useAccountText = defineTexts('account', {
   },
   de: {
     profile: 'Profil bearbeiten',
-    notifications: 'Benachrichtigungen',
+    notifications: 'Mitteilungen',
     account: 'Konto',
     ownData: 'Meine Daten herunterladen',
     ownDataHint:

@@ -41,13 +41,13 @@ export function DeleteAccountForm(): ReactElement {
   return (
     <>
       <Text>{t('deleteHint')}</Text>
+      {profile?.isPro && <Notice accent="amber" message={t('subscriptionHint')} />}
       <Button
         variant="secondary"
         icon={mdiDownloadOutline}
         label={t('ownData')}
         onPress={() => router.push('/settings/data')}
       />
-      {profile?.isPro && <Notice accent="amber" message={t('subscriptionHint')} />}
       {profile?.hasPassword && (
         <FormField
           control={form.control}
