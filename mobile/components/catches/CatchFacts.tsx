@@ -50,12 +50,12 @@ export function CatchFacts({ content, isOwn }: { content: CatchContent; isOwn: b
           <ListRow icon={mdiWaves} title={water.name} onPress={() => router.push(`/water/${water.id}`)} />
         )}
         <ListRow icon={mdiCalendarOutline} title={t('date')} value={format.date(caughtAt)} />
-        {bait && <ListRow icon={mdiHook} title={t('bait')} value={termLabel('bait', bait, language)} />}
+        {bait && <ListRow icon={mdiHook} title={termLabel('bait', bait, language)} subtitle={t('bait')} />}
         {method && (
           <ListRow
             icon={mdiTargetVariant}
-            title={t('method')}
-            value={termLabel('method', method, language)}
+            title={termLabel('method', method, language)}
+            subtitle={t('method')}
           />
         )}
         {position && (

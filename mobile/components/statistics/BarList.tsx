@@ -27,7 +27,7 @@ export function BarList({ rows, total, onPress }: Props): ReactElement {
   const format = useFormat();
   const [shown, toggle] = useShortList(rows);
   const shareText = (share: number): string => (share < 0.005 ? '<1' : format.number(100 * share));
-  const longest = Math.max(1, ...rows.map(({ count }) => count));
+  const longest = Math.max(1, ...shown.map(({ count }) => count));
 
   return (
     <View>

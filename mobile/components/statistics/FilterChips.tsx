@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { Panel } from '@/components/ui/Panel';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStatisticsText } from '@/locales/statistics';
 import { useLanguage } from '@/store/preferences';
@@ -37,17 +38,19 @@ function Choice({ title, any, options, filter, onChange }: ChoiceProps): ReactEl
     <>
       <Chip label={label} icon={mdiChevronDown} selected={chosen !== any} onPress={() => setOpen(true)} />
       <Sheet open={open} title={title} onClose={() => setOpen(false)}>
-        {all.map((option, index) => (
-          <ListRow
-            key={index}
-            title={option.label}
-            right={option === chosen ? <Icon path={mdiCheck} color="primary" /> : <View />}
-            onPress={() => {
-              setOpen(false);
-              onChange({ ...filter, ...any.sets, ...option.sets });
-            }}
-          />
-        ))}
+        <Panel rows>
+          {all.map((option, index) => (
+            <ListRow
+              key={index}
+              title={option.label}
+              right={option === chosen ? <Icon path={mdiCheck} color="primary" /> : <View />}
+              onPress={() => {
+                setOpen(false);
+                onChange({ ...filter, ...any.sets, ...option.sets });
+              }}
+            />
+          ))}
+        </Panel>
       </Sheet>
     </>
   );

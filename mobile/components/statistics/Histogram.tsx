@@ -4,7 +4,7 @@ import { ColumnSurface } from '@/components/charts/ColumnSurface';
 import { Stepper } from '@/components/charts/Stepper';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { radius, tint } from '@/constants/theme';
+import { colors, radius, tint } from '@/constants/theme';
 import { useChartText } from '@/locales/charts';
 import { HistogramPlot, plotPadding } from './HistogramPlot';
 
@@ -66,5 +66,11 @@ export function Histogram({ title, counts, nameOf, ticks, onPress }: Props): Rea
 
 const styles = StyleSheet.create({
   columns: { position: 'absolute', ...plotPadding, top: 0, bottom: 0 },
-  cursor: { height: '100%', borderRadius: radius.tag, backgroundColor: tint('primary') },
+  cursor: {
+    height: '100%',
+    borderRadius: radius.tag,
+    backgroundColor: tint('primary'),
+    borderWidth: 1,
+    borderColor: colors.muted,
+  },
 });

@@ -15,11 +15,12 @@ import { useProfile } from '@/store/session';
 const openStatistics = (): void => router.setParams({ segment: 'statistics' });
 
 /** Dashes hold the room while the figures load, so that no row moves under a thumb. */
-function Records(): ReactElement {
+function Records(): ReactElement | null {
   const t = useStatisticsText();
   const notation = useNotation();
-  const { data } = usePersonalStatistics({});
+  const { data, isError, isPaused } = usePersonalStatistics({});
   const figures: Figures | undefined = data?.unlocked ? data : undefined;
+  if (!figures && (isError || isPaused)) return null;
   function record(best: 'longest' | 'heaviest', quantity: Quantity) {
     const value = Math.max(0, ...(figures?.bests ?? []).map((bests) => bests[best]?.value ?? 0));
     const label = t(`${best}Record`);
