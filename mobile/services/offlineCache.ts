@@ -16,7 +16,7 @@ type Entry = DehydratedState['queries'][number];
 // Android reads at most 2 MB an entry, and drafts share the 5 to 6 MB that a browser or Android allows.
 const limits = { characters: 900_000, pages: 10, saveDelayMs: 400 };
 /** What an angler needs at the water goes in before anything else. */
-const firstSubjects: unknown[] = ['pro', 'catches'];
+const firstSubjects: unknown[] = ['pro', 'catches', 'statistics'];
 
 const stored = storedValue<{ accountId: string | null; queries: Entry[] }>('queries', 1);
 

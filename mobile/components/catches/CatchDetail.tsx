@@ -3,6 +3,7 @@ import { mdiEyeOffOutline, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js'
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AnglerLink } from '@/components/anglers/AnglerLink';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { CommentSection } from '@/components/social/CommentSection';
 import { LikeButton } from '@/components/social/LikeButton';
@@ -77,8 +78,10 @@ function Body({ entry: { basis, draft, item, isOwn } }: { entry: CatchEntry }): 
           <LikeButton item={item} />
         </Row>
       )}
-      <CatchFacts content={content} isOwn={isOwn} />
-      {item && <CommentSection item={item} />}
+      <BelowTheFold>
+        <CatchFacts content={content} isOwn={isOwn} />
+        {item && <CommentSection item={item} />}
+      </BelowTheFold>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { formatAmount, parseDecimal, unitSymbol } from '@petri/contract/units';
 import { termLabel, type VocabularyKind } from '@petri/contract/vocabulary';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { BelowTheFold } from '@/components/charts/BelowTheFold';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { InstrumentStrip } from '@/components/ui/InstrumentStrip';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';

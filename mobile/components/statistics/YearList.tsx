@@ -4,7 +4,7 @@ import { formatMeasure } from '@petri/contract/units';
 import { termLabel } from '@petri/contract/vocabulary';
 import { mdiExportVariant, mdiFileTableOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
-import { BelowTheFold } from '@/components/charts/BelowTheFold';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';

@@ -2,7 +2,7 @@ import { mdiCloudOffOutline, mdiFlaskOutline } from '@mdi/js';
 import type { WeatherAtWater, WeatherHour } from '@petri/contract/weather';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BelowTheFold } from '@/components/charts/BelowTheFold';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { ProPrompt } from '@/components/pro/ProPrompt';
 import { InstrumentStrip } from '@/components/ui/InstrumentStrip';
 import { Notice } from '@/components/ui/Notice';
