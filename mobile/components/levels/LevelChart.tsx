@@ -2,23 +2,16 @@ import { dayMs } from '@petri/contract/berlinTime';
 import { levelChartDays as days, type WaterLevels } from '@petri/contract/levels';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { baseAxis, valueAxis } from '@/components/charts/axisStyles';
 import { ChartCanvas } from '@/components/charts/victory';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { colors, space, typography } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/format';
 import { useLevelText } from '@/locales/levels';
 import { levelLine, meanLine } from './levelSeries';
 
-const tickLabels = {
-  fill: colors.muted,
-  fontFamily: typography.tiny.fontFamily,
-  fontSize: typography.tiny.fontSize,
-  padding: space.sm,
-};
-const timeAxis = { axis: { stroke: colors.hairline }, grid: { stroke: 'none' }, tickLabels };
-const levelAxis = { axis: { stroke: 'none' }, grid: { stroke: colors.hairline }, tickLabels };
 const levelStyle = { data: { stroke: colors.primary, strokeWidth: 2 } };
 const meanStyle = { data: { stroke: colors.amber, strokeWidth: 1.5, strokeDasharray: '5 4' } };
 
@@ -64,7 +57,7 @@ export function LevelChart({ levels, now }: { levels: WaterLevels; now: number }
             domain={{ x: [from, now], y: [bottom - margin, top + margin] }}
           >
             <VictoryAxis
-              style={timeAxis}
+              style={baseAxis}
               offsetY={padding.bottom}
               orientation="bottom"
               tickValues={[27, 19, 11, 3].map((back) => now - back * dayMs)}
@@ -73,7 +66,7 @@ export function LevelChart({ levels, now }: { levels: WaterLevels; now: number }
             <VictoryAxis
               dependentAxis
               crossAxis={false}
-              style={levelAxis}
+              style={valueAxis}
               tickFormat={(cm: number) => format.number(cm)}
             />
             {hasMeans && <VictoryLine data={means} interpolation="stepAfter" style={meanStyle} />}

@@ -1,17 +1,10 @@
 import { memo, type ReactElement } from 'react';
+import { baseAxis, valueAxis } from '@/components/charts/axisStyles';
 import { ChartCanvas } from '@/components/charts/victory';
-import { colors, space, typography } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/format';
 
 export const plotPadding = { top: space.sm, right: space.xs, bottom: space.lg, left: space.xl };
-const tickLabels = {
-  fill: colors.muted,
-  fontFamily: typography.tiny.fontFamily,
-  fontSize: typography.tiny.fontSize,
-  padding: space.xs,
-};
-const columnAxis = { axis: { stroke: colors.hairline }, grid: { stroke: 'none' }, tickLabels };
-const countAxis = { axis: { stroke: 'none' }, grid: { stroke: colors.hairline }, tickLabels };
 const columnStyle = { data: { fill: colors.primary } };
 
 interface Props {
@@ -36,14 +29,14 @@ export const HistogramPlot = memo(function HistogramPlot({ counts, ticks, label 
         >
           <VictoryAxis
             crossAxis={false}
-            style={columnAxis}
+            style={baseAxis}
             tickValues={[...ticks.keys()].filter((index) => ticks[index])}
             tickFormat={(index: number) => ticks[index] ?? ''}
           />
           <VictoryAxis
             dependentAxis
             offsetX={plotPadding.left}
-            style={countAxis}
+            style={valueAxis}
             tickValues={[top / 2, top]}
             tickFormat={(count: number) => format.number(count)}
           />

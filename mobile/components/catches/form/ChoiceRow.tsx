@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
@@ -25,13 +26,15 @@ export function ChoiceRow({ icon, label, value, onOpen, shortcuts, error, childr
   const t = useFormText();
   return (
     <View>
-      <Touchable onPress={onOpen} style={styles.row}>
-        <Icon path={icon} size={20} color="primary" />
-        <Text variant="strong">{label}</Text>
-        <Text color={value ? 'text' : 'muted'} numberOfLines={1} style={styles.value}>
-          {value || t('choose')}
-        </Text>
-        <Icon path={mdiChevronRight} size={20} />
+      <Touchable onPress={onOpen}>
+        <Row gap="between" style={styles.row}>
+          <Icon path={icon} size={20} color="primary" />
+          <Text variant="strong">{label}</Text>
+          <Text color={value ? 'text' : 'muted'} numberOfLines={1} style={styles.value}>
+            {value || t('choose')}
+          </Text>
+          <Icon path={mdiChevronRight} size={20} />
+        </Row>
       </Touchable>
       {(shortcuts.length > 0 || error !== undefined) && (
         <View style={styles.below}>
@@ -49,13 +52,7 @@ export function ChoiceRow({ icon, label, value, onOpen, shortcuts, error, childr
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.between,
-    paddingHorizontal: space.md,
-  },
+  row: { minHeight: 52, paddingHorizontal: space.md },
   // One line, so that choosing a long name moves nothing below it.
   value: { flex: 1, textAlign: 'right' },
   below: { paddingHorizontal: space.md, paddingBottom: space.sm },
