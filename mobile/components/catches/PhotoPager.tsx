@@ -33,7 +33,8 @@ export function PhotoPager({ photos }: { photos: DraftPhoto[] }): ReactElement {
           }
         >
           {photos.map((photo, index) => (
-            <View key={photo.file ?? photo.key} style={{ width, height: width / shape }}>
+            // Keyed by place: a browser's snapping would follow a photo that an edit moves.
+            <View key={index} style={{ width, height: width / shape }}>
               {/* Only neighbours load, to spare a weak signal. */}
               {Math.abs(index - page) <= 1 && (
                 <CatchPhoto
