@@ -8,6 +8,7 @@ import { addressOf, knownValues, operationsOf } from '../../testing/knownValues'
 import { fitting, oddValues, spoiled } from '../../testing/oddValues';
 import { useTestApp } from '../../testing/testApp';
 import { openSocket } from '../../testing/testSocket';
+import { openSession } from '../accounts/sessions';
 import { fillDemo } from '../demo/fillDemo';
 
 const app = useTestApp({ RATE_LIMIT_FACTOR: '1000' });
@@ -16,10 +17,14 @@ const seed = Number(process.env.BAD_SEED ?? 8);
 const asJson = { 'content-type': 'application/json' };
 const proUntil = new Date('2099-01-01');
 
-let known, operations;
+let known, operations, samples;
 beforeAll(async () => {
   await fillDemo(app.context, app.fastify);
   known = await knownValues(app.db, app.clock.now());
+  // They own something, so their reads find rows.
+  samples = await Promise.all(
+    known('userId').map(async (id) => ({ token: await openSession(app.db, id, app.clock.now()) })),
+  );
   // What deletes goes last, so that the rest finds the samples.
   operations = operationsOf(await app.ok('GET', '/openapi.json')).sort(
     (a, b) => Number(a.method === 'DELETE') - Number(b.method === 'DELETE'),
@@ -36,9 +41,10 @@ async function clubMember(columns = {}) {
 async function requestsFor({ template, method, parameters, requestBody, 'x-access': access }) {
   const mighty = await clubMember({ role: 'moderator', proUntil });
   const lesser = [null, await app.createUser(), await app.createUser({ proUntil })];
+  if (method === 'GET') lesser.push(...samples);
   const own = method === 'GET' ? undefined : [await app.uploadPhoto(mighty), await app.uploadPhoto(mighty)];
   const valuesOf = (name, path = '') => {
-    if (own && /Keys?$/.test(name)) return own;
+    if (own && /keys?$/i.test(name)) return own;
     const values = known(name, path);
     return own && name === 'id'
       ? [...values, ...Array(template.startsWith('/catches') ? 7 : 1).fill(randomUUID())]
@@ -53,7 +59,7 @@ async function requestsFor({ template, method, parameters, requestBody, 'x-acces
     values: fc.tuple(...values),
     ...(schema && { body: fitting(schema, '', valuesOf) }),
   });
-  const users = fc.constantFrom(...lesser, ...Array(access === 'public' ? 3 : 15).fill(mighty));
+  const users = fc.constantFrom(...lesser, ...Array(access === 'public' ? 5 : 15).fill(mighty));
   const numRuns = Math.ceil(requestCount / operations.length);
   return fc.sample(fc.tuple(users, spoiled(input, ['values'])), { seed, numRuns, unbiased: true });
 }
