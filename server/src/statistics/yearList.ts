@@ -10,6 +10,7 @@ import { catches } from '../catches/tables';
 import { perApp, type AppContext } from '../platform/context';
 import { waters } from '../waters/tables';
 import { ownPublished, roundWeight, selected, selectionValues } from './selection';
+import { textCell } from './textCell';
 
 const statements = perApp(({ db }) => {
   const year = sql<number>`${catches.localMonth} / 12`;
@@ -66,10 +67,6 @@ const headings: Record<Language, string[]> = {
 
 const amountCell = (quantity: Quantity, value: number | null): string =>
   value === null ? '' : formatAmount(quantity, value, { units: 'metric', language: 'de' });
-
-/** Excel would read a bait such as "3/0" or "1.5" as a date or number. */
-const textCell = (text: string | null): string =>
-  text && /^\d[\d\s.,:/%eE+-]*$/.test(text) ? `'${text}` : (text ?? '');
 
 /** Dates, decimals and separator are German in both languages: the file goes to a German club. */
 export async function yearCsv(
