@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, tint } from '@/constants/theme';
 import { useCommonText } from '@/locales/common';
@@ -51,6 +51,8 @@ export function Screen({
             <ScrollView
               ref={scroller}
               contentContainerStyle={styles.content}
+              // Arrow keys can then scroll a screen that holds no control.
+              tabIndex={Platform.OS === 'web' ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               {...fieldInView}
