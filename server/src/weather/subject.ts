@@ -1,6 +1,8 @@
 import { dayMs, minuteMs } from '@petri/contract/berlinTime';
-import { lt, max } from 'drizzle-orm';
+import { lt, max, sql } from 'drizzle-orm';
 import { importFiles } from '../importing/command';
+import { onlyRow } from '../platform/database/database';
+import { prepared } from '../platform/database/prepared';
 import { recurringJob } from '../platform/jobs';
 import type { Subject } from '../platform/subject';
 import { importWeatherFile } from './importWeather';
@@ -8,6 +10,15 @@ import { markSourceDue, refresherOf } from './refresh';
 import { weatherRoutes } from './routes';
 import { importSampleWeather } from './sampleWeather';
 import { weatherPoints, weatherRefresh } from './tables';
+
+const readFreshness = prepared('weather_freshness', (db) =>
+  db
+    .select({
+      asOf: max(weatherPoints.asOf),
+      lastReadFailed: sql<boolean>`exists (select from ${weatherRefresh} where failed)`,
+    })
+    .from(weatherPoints),
+);
 
 export const weatherSubject: Subject = {
   routes: weatherRoutes,
@@ -31,10 +42,8 @@ export const weatherSubject: Subject = {
     },
   ],
   async health({ db, now }) {
-    const [newest] = await db.select({ asOf: max(weatherPoints.asOf) }).from(weatherPoints);
-    const [refresh] = await db.select().from(weatherRefresh);
-    const asOf = newest?.asOf ?? null;
+    const { asOf, lastReadFailed } = onlyRow(await readFreshness(db));
     const ageMinutes = asOf && Math.max(0, Math.floor((now().getTime() - asOf.getTime()) / minuteMs));
-    return { weather: { asOf, ageMinutes, lastReadFailed: refresh?.failed ?? false } };
+    return { weather: { asOf, ageMinutes, lastReadFailed } };
   },
 };
