@@ -18,7 +18,6 @@ const purchase = z.object({
   status: z.enum(purchaseStatuses),
   periodEnd: time,
 });
-export type Purchase = z.infer<typeof purchase>;
 
 // A signed transaction with its three certificates is about 6 kB. A notification nests two of them.
 const receipt = z.string().regex(/^[\w.-]{1,20000}$/);

@@ -12,7 +12,7 @@ export const scoreWeights = { hour: 50, pressure: 30, month: 20 } as const;
 /** A rise in hPa over `spanHours` scores fully up to `steady` and nothing from `steep` on. */
 export const pressureRule = { spanHours: 6, steady: 1, steep: 5 } as const;
 
-export const scoredHour = z.object({
+const scoredHour = z.object({
   time,
   score: z.number(),
   /** What each part adds to the score, in whole points. */
@@ -22,7 +22,7 @@ export const scoredHour = z.object({
 });
 export type ScoredHour = z.infer<typeof scoredHour>;
 
-export const catchForecast = z.discriminatedUnion('enoughData', [
+const catchForecast = z.discriminatedUnion('enoughData', [
   z.object({ enoughData: z.literal(false) }),
   z.object({
     enoughData: z.literal(true),

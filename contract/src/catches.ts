@@ -15,7 +15,6 @@ export const catchLimits = {
 } as const;
 
 export const visibilities = ['public', 'followers', 'private'] as const;
-export type Visibility = (typeof visibilities)[number];
 
 const lengthMessage = ruleMessage({
   en: 'Length must be 1–300 cm.',
@@ -59,7 +58,7 @@ export function photoList<Photo extends z.ZodType>(photo: Photo): z.ZodArray<Pho
     .refine((photos) => new Set(photos).size === photos.length, photosMessage);
 }
 
-export const catchInput = catchFacts.extend({
+const catchInput = catchFacts.extend({
   photoKeys: photoList(mediaKey),
   /** Grows with each edit. A request with a lower number than the stored one is a late copy and changes nothing. */
   revision: z.int().min(0).optional(),
@@ -78,7 +77,7 @@ export function caughtAtProblem(caughtAt: Date, now: Date, driftMs = 0): Wording
     : null;
 }
 
-export const catchRecord = z.object({
+const catchRecord = z.object({
   id: ref,
   ownerId: ref,
   owner: author,

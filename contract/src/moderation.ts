@@ -17,7 +17,7 @@ export type TargetType = (typeof targetTypes)[number];
 const target = z.object({ targetType: z.enum(targetTypes), targetId: id });
 export type Target = z.infer<typeof target>;
 
-export const reason = text(1, 500);
+const reason = text(1, 500);
 
 export const createReport = defineRoute({
   method: 'POST',
@@ -102,7 +102,6 @@ export const banAngler = defineRoute({
 });
 
 const ban = author.extend({ until: time, reason: z.string().nullable() });
-export type Ban = z.infer<typeof ban>;
 
 export const listBans = defineRoute({
   method: 'GET',

@@ -3,7 +3,7 @@ import type * as z from 'zod';
 export const apiBase = '/api/v1';
 
 /** Who may call a route. `public` routes still learn who is signed in. */
-export type Access = 'public' | 'user' | 'pro' | 'moderator';
+type Access = 'public' | 'user' | 'pro' | 'moderator';
 
 /** A route, declared once for the server, the app's client and the OpenAPI document. */
 export interface Route {

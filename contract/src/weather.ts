@@ -20,7 +20,7 @@ export function startOfHour(instant: number): number {
 /** Null is a value that the source does not give. */
 const measure = z.number().nullable();
 
-export const weatherHour = z.object({
+const weatherHour = z.object({
   waterId: ref,
   time,
   tempC: measure,
@@ -35,7 +35,7 @@ export const weatherHour = z.object({
 export type WeatherHour = z.infer<typeof weatherHour>;
 
 /** A time is null where the sun does not pass that height all day, which never happens in Germany. */
-export const sunTimes = z.object({
+const sunTimes = z.object({
   waterId: ref,
   date: z.string().meta({ format: 'date' }),
   civilDawn: time.nullable(),
@@ -45,7 +45,7 @@ export const sunTimes = z.object({
 });
 export type SunTimes = z.infer<typeof sunTimes>;
 
-export const waterWeather = z.object({
+const waterWeather = z.object({
   /** When the forecast was issued. Null, with no point and no hours, where none is held. */
   asOf: time.nullable(),
   sample: z.boolean(),

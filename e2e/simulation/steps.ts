@@ -12,7 +12,6 @@ export function seededRandom(seed: number) {
   const below = (count: number) => Math.floor(next() * count);
   return { next, below, pick: <Item>(items: readonly Item[]) => items[below(items.length)] };
 }
-export type Random = ReturnType<typeof seededRandom>;
 
 /** Whether the app that started a step still runs. */
 export interface Life {

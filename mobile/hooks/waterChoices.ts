@@ -14,7 +14,7 @@ import { useSavedWaters } from './waters';
 import { coarse, useWaterSearch } from './waterSearch';
 
 /** A water that the angler used before is known by name only. */
-export type WaterChoice = NamedWater & Partial<Water> & { km?: number };
+type WaterChoice = NamedWater & Partial<Water> & { km?: number };
 
 const shownCount = 30;
 

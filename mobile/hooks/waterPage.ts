@@ -21,7 +21,7 @@ import { usePagedQuery, type PagedQuery } from './paging';
 
 export type ReviewInput = RouteInput<typeof saveReview>['body'];
 
-export function refreshWaters(): Promise<void> {
+function refreshWaters(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['waters'] });
 }
 

@@ -26,7 +26,7 @@ usePreferences.subscribe(({ language }) => {
 });
 
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'zero' | 'one' | 'other'}` ? Stem : Key;
-export type Translate<Key extends string> = (
+type Translate<Key extends string> = (
   key: WithoutPlural<Key>,
   values?: Record<string, string | number>,
 ) => string;

@@ -2,7 +2,7 @@ import { lazy, startTransition, Suspense, useState, type ReactElement, type Reac
 import { StyleSheet, View } from 'react-native';
 import type * as parts from './victoryParts';
 
-export type Victory = typeof parts;
+type Victory = typeof parts;
 type Draw = (victory: Victory, size: { width: number; height: number }) => ReactNode;
 
 // The only import() of the library: whatever two lazy chunks share moves into the start-up bundle.

@@ -1,6 +1,6 @@
 import type { Notation, UnitSystem } from '@petri/contract/units';
 
-export type WeatherQuantity =
+type WeatherQuantity =
   | 'temperature'
   | 'waterTemperature'
   | 'precipitation'

@@ -7,7 +7,7 @@ export const draftVersion = 1;
 /** A draft's record is named by this and the id of its catch. */
 export const draftKind = 'catch:';
 
-export const position = z.object({ lat: z.number(), lng: z.number() });
+const position = z.object({ lat: z.number(), lng: z.number() });
 
 /** A photo has a file on this device, a key on the server, or both. */
 const draftPhoto = z.object({ file: z.string().nullable(), key: z.string().nullable() });

@@ -10,7 +10,7 @@ const formValues = catchContent
 export type FormValues = z.infer<typeof formValues>;
 
 /** A form that has not been saved. Nothing of it is ever sent. */
-export const keptForm = z.object({
+const keptForm = z.object({
   version: z.literal(draftVersion),
   id: z.string(),
   /** The catch that is being edited, or null for a new one. */
