@@ -16,7 +16,6 @@ function readingColumns(temperature: SQL): SQL {
 }
 
 const levelsOfWater = sql`gauge_readings where gauge_id = waters.gauge_id and level_cm is not null`;
-const recentLevels = sql`${levelsOfWater} and measured_at >= ${sql.placeholder('since')}`;
 
 // Temperature is measured less often than the level, so the newest level takes a recent one.
 const recentTemperature = sql`(
@@ -32,13 +31,18 @@ const levelsQuery = perApp(({ db }) =>
         select row_to_json(reading) from (
           select ${readingColumns(recentTemperature)}
           from (select * from ${levelsOfWater} order by measured_at desc limit 1) newest) reading)`,
-      // Counted from the newest, every reading is kept at which a new point begins.
+      // Evenly spaced places in the lists, counted back from the newest. Lists without nulls are quick to index.
       readings: sql<WaterLevels['readings']>`array_to_json(array(
         select thinned from (
-          select ${readingColumns(sql`water_temp_c`)}
-          from (select *, row_number() over (order by measured_at desc) - 1 as place from ${recentLevels}) numbered
-          where place * ${chartPoints} % (select count(*) from ${recentLevels}) < ${chartPoints}
-          order by place desc) thinned))`,
+          select ${readingColumns(sql`nullif(temperatures[place], 'NaN')`)}
+          from (
+            select count(*)::int as total, array_agg(measured_at) as times, array_agg(level_cm) as levels,
+              array_agg(coalesce(water_temp_c, 'NaN')) as temperatures
+            from (select * from ${levelsOfWater} and measured_at >= ${sql.placeholder('since')} order by measured_at) recent
+          ) lists,
+            generate_series(least(total, ${chartPoints}) - 1, 0, -1) step,
+            lateral (select total - step * total / least(total, ${chartPoints}) as place) chosen,
+            lateral (select times[place] as measured_at, levels[place] as level_cm) reading) thinned))`,
       monthlyMeans: sql<WaterLevels['monthlyMeans']>`(
         select coalesce(json_agg(json_build_object('gaugeId', gauge_id, 'month', month,
           'meanLevelCm', mean_level_cm, 'firstYear', first_year, 'lastYear', last_year) order by month), '[]')
