@@ -19,13 +19,21 @@ export class NameIndex<Item extends { folded: string }> {
   private readonly sizes: Uint16Array;
 
   constructor(private readonly items: readonly Item[]) {
-    const growing = new Map<number, number[]>();
-    this.sizes = Uint16Array.from(items, ({ folded }, at) => {
+    // Counted first, since growing lists would leave the process several times their size.
+    const left = new Map<number, number>();
+    this.sizes = Uint16Array.from(items, ({ folded }) => {
       const trigrams = wordTrigrams(folded);
-      for (const code of trigrams) if (!growing.get(code)?.push(at)) growing.set(code, [at]);
+      for (const code of trigrams) left.set(code, (left.get(code) ?? 0) + 1);
       return trigrams.size;
     });
-    for (const [code, places] of growing) this.places.set(code, Uint32Array.from(places));
+    for (const [code, count] of left) this.places.set(code, new Uint32Array(count));
+    items.forEach(({ folded }, at) => {
+      for (const code of wordTrigrams(folded)) {
+        const [places, count] = [this.places.get(code) as Uint32Array, left.get(code) as number];
+        places[places.length - count] = at;
+        left.set(code, count - 1);
+      }
+    });
   }
 
   /** Only the items with the rarest trigram can hold them all. */
