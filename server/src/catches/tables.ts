@@ -59,6 +59,12 @@ export const catches = pgTable(
     index('catches_offered_by_owner').on(table.ownerId, table.createdAt, table.id).where(offered),
     index('catches_offered_by_time').on(table.createdAt, table.id, table.ownerId).where(offered),
     index().on(table.waterId, table.caughtAt, table.id),
+    index('catches_longest')
+      .on(table.ownerId, table.species, table.lengthCm.desc().nullsFirst(), table.caughtAt, table.id)
+      .where(sql`length_cm is not null`),
+    index('catches_heaviest')
+      .on(table.ownerId, table.species, table.weightKg.desc().nullsFirst(), table.caughtAt, table.id)
+      .where(sql`weight_kg is not null`),
     check('catches_private_spot', sql`not (${table.spotPublic} and ${table.visibility} = 'private')`),
     check('catches_photos', sql`cardinality(${table.photoKeys}) between 1 and 5`),
   ],

@@ -8,6 +8,7 @@ import { users } from '../accounts/tables';
 import { catches } from '../catches/tables';
 import { setCatchHidden } from '../catches/writing';
 import { serverValues } from '../platform/tables';
+import { anglerCounts } from '../statistics/tables';
 import { speciesStamps, waterSpecies } from '../waters/tables';
 import { catchPatternOf } from '../weather/catchPattern';
 import { catchCounts } from './tables';
@@ -185,7 +186,8 @@ test('after any changes, every figure equals a recount of the catches', async ()
         await expectRecount(waterIds, now);
       }
       await db.delete(users).where(inArray(users.id, owners));
-      for (const table of [catchCounts, waterSpecies, speciesStamps]) expect(await db.$count(table)).toBe(0);
+      for (const table of [catchCounts, anglerCounts, waterSpecies, speciesStamps])
+        expect(await db.$count(table)).toBe(0);
     },
   );
   await fc.assert(property, { seed: 3, numRuns: 6, endOnFailure: true });

@@ -53,6 +53,8 @@ test('a banned angler gets all that is stored about them, and nothing private of
   const known = [
     ...Object.values(parts).map(({ owner }) => getTableName(owner.table)),
     ...Object.keys(exceptions).map((name) => name.split('.')[0]),
+    // Only sums of the catches, which are in the download.
+    'angler_counts',
   ];
   const naming = Object.entries(await allRows(app)).filter(
     ([, rows]) => rows.includes(as.id) || rows.includes(as.email),
