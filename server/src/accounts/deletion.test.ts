@@ -22,6 +22,13 @@ const recounts = {
   statistics: sql`select * from catch_counts kept full join (
       select counted.*, count(*) from catches, counted_as(catches) counted group by 1, 2, 3, 4
     ) recounted using (water, species, facet, value) where kept.count is distinct from recounted.count`,
+  waterSpecies: sql`select * from water_species kept full join (
+      select water_id, species, count(*) from catches
+      where water_id is not null and status = 'published' and visibility = 'public' group by 1, 2
+    ) recounted using (water_id, species) where kept.count is distinct from recounted.count`,
+  personalStatistics: sql`select * from (select * from angler_counts where month is not null) kept full join (
+      select owner_id, local_month as month, count(*) from catches where status = 'published' group by 1, 2
+    ) recounted using (owner_id, month) where kept.count is distinct from recounted.count`,
 };
 
 async function placesOf(traces: string[]) {
