@@ -31,6 +31,6 @@ export const useSignInText = defineTexts('signIn', {
     backToSignIn: 'Zur Anmeldung',
     newHere: 'Neu hier?',
     haveAccount: 'Schon ein Konto?',
-    asGuest: 'Als Gast weiter',
+    asGuest: 'Weiter als Gast',
   },
 });

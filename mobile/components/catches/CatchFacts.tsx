@@ -49,7 +49,7 @@ export function CatchFacts({ content, isOwn }: { content: CatchContent; isOwn: b
         {water && (
           <ListRow icon={mdiWaves} title={water.name} onPress={() => router.push(`/water/${water.id}`)} />
         )}
-        <ListRow icon={mdiCalendarOutline} title={t('date')} value={format.date(caughtAt)} />
+        <ListRow icon={mdiCalendarOutline} title={format.date(caughtAt)} subtitle={t('date')} />
         {bait && <ListRow icon={mdiHook} title={termLabel('bait', bait, language)} subtitle={t('bait')} />}
         {method && (
           <ListRow
@@ -65,7 +65,7 @@ export function CatchFacts({ content, isOwn }: { content: CatchContent; isOwn: b
             subtitle={isOwn ? t(content.spotPublic ? 'spotShared' : 'spotPrivate') : t('spot')}
           />
         )}
-        {isOwn && <ListRow icon={mdiEyeOutline} title={t('visibility')} value={t(content.visibility)} />}
+        {isOwn && <ListRow icon={mdiEyeOutline} title={t(content.visibility)} subtitle={t('visibility')} />}
         {isKnownTerm('species', species) && (
           <ListRow
             icon={mdiChartBar}

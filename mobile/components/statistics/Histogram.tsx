@@ -67,7 +67,8 @@ export function Histogram({ title, counts, nameOf, ticks, onPress }: Props): Rea
 const styles = StyleSheet.create({
   columns: { position: 'absolute', ...plotPadding, top: 0, bottom: 0 },
   cursor: {
-    height: '100%',
+    flex: 1,
+    marginBottom: plotPadding.bottom,
     borderRadius: radius.tag,
     backgroundColor: tint('primary'),
     borderWidth: 1,
