@@ -7,14 +7,14 @@ export type MapWater = PinnedWater & Position;
 const worldPoints = 256;
 /** Pins keep about this many screen points apart. */
 const pinSpacing = 48;
-const most = { cells: 4000, watersOfPin: 20 };
+const mostWatersOfPin = 20;
 /** About 200 m. Waters this close share one card, since zooming might never part them. */
 const oneSpotDegrees = 0.002;
 
 const rounded = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
 
 /** A quick first pass into squares half a pin wide, so that the clustering sees few points. */
-function intoCells(waters: MapWater[], zoom: number): MapWater[][] | null {
+function intoCells(waters: MapWater[], zoom: number, mostCells: number): MapWater[][] | null {
   const cellsPerDegree = (2 * worldPoints * 2 ** zoom) / (360 * pinSpacing);
   const columns = Math.ceil(360 * cellsPerDegree) + 1;
   const cells = new Map<number, MapWater[]>();
@@ -22,7 +22,7 @@ function intoCells(waters: MapWater[], zoom: number): MapWater[][] | null {
     const key = Math.floor(water.lat * cellsPerDegree) * columns + Math.floor(water.lng * cellsPerDegree);
     const cell = cells.get(key);
     if (cell) cell.push(water);
-    else if (cells.set(key, [water]).size > most.cells) return null;
+    else if (cells.set(key, [water]).size > mostCells) return null;
   }
   return [...cells.values()];
 }
@@ -47,7 +47,7 @@ function areaOf(waters: MapWater[]): Area {
 function toPin(waters: MapWater[], [lng = 0, lat = 0]: number[]): Pin {
   const area = areaOf(waters);
   const oneSpot = Math.max(area.north - area.south, area.east - area.west) < oneSpotDegrees;
-  const listed = oneSpot ? waters.slice(0, most.watersOfPin) : [];
+  const listed = oneSpot ? waters.slice(0, mostWatersOfPin) : [];
   return {
     lat: rounded(lat),
     lng: rounded(lng),
@@ -57,9 +57,9 @@ function toPin(waters: MapWater[], [lng = 0, lat = 0]: number[]): Pin {
   };
 }
 
-/** Each water counts in exactly one pin. Null where there would be far too many. */
-export function pinsAt(waters: MapWater[], zoom: number): Pin[] | null {
-  const cells = intoCells(waters, zoom);
+/** Each water counts in exactly one pin. Null where they spread over more than `mostCells` squares. */
+export function pinsAt(waters: MapWater[], zoom: number, mostCells: number): Pin[] | null {
+  const cells = intoCells(waters, zoom, mostCells);
   if (!cells) return null;
   const index = new Supercluster<{ cell: MapWater[] }>({
     radius: pinSpacing,

@@ -4,7 +4,10 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { useTestApp } from '../../testing/testApp';
+import { inArea } from '../catalogue/heldWaters';
 import { catches } from '../catches/tables';
+import { pinsAt } from './clustering';
+import { packPins } from './packedPins';
 import { pinsInView } from './view';
 
 describe('the map route', () => {
@@ -84,5 +87,31 @@ it('counts each water once and stays under 50 kB at any zoom', () => {
       expect(Buffer.byteLength(JSON.stringify({ pins }))).toBeLessThan(50_000);
     }),
     { seed: 5, numRuns: 40 },
+  );
+});
+
+it('gives back the packed pins of any area as they were', () => {
+  const degrees = (from: number) =>
+    fc.integer({ min: 0, max: 400 }).map((step) => (from * 1e5 + step * 251) / 1e5);
+  const position = fc.record({ lat: degrees(50), lng: degrees(-1) });
+  fc.assert(
+    fc.property(
+      fc.array(position, { maxLength: 200, size: 'max' }),
+      fc.integer({ min: 6, max: 14 }),
+      fc.record({ south: degrees(49.5), north: degrees(50.5), west: degrees(-1.5), east: degrees(-0.5) }),
+      (positions, zoom, area) => {
+        const waters = positions.map((at, id) => ({
+          ...at,
+          id: `${id}`,
+          name: 'See',
+          type: 'lake',
+          region: 'Bayern',
+        }));
+        const pins = pinsAt(waters, zoom, Infinity);
+        const southToNorth = pins.toSorted((a, b) => a.lat - b.lat);
+        expect(packPins(pins)(area)).toEqual(inArea(southToNorth, area));
+      },
+    ),
+    { seed: 6, numRuns: 100 },
   );
 });

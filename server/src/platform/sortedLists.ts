@@ -1,5 +1,5 @@
 /** The index of the first item that passes a test which all later items pass too. */
-export function firstPassing<Item>(sorted: readonly Item[], passes: (item: Item) => boolean): number {
+export function firstPassing<Item>(sorted: ArrayLike<Item>, passes: (item: Item) => boolean): number {
   let [low, high] = [0, sorted.length];
   while (low < high) {
     const middle = (low + high) >> 1;
