@@ -5,7 +5,7 @@ import { authorColumns } from '../accounts/profiles';
 import { idOrGuest, type Viewer } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import type { AppContext } from '../platform/context';
-import { isoTime } from '../platform/database/columns';
+import { isoTime, jsonObject } from '../platform/database/columns';
 import { beyond, readPage } from '../platform/database/paging';
 import { prepared } from '../platform/database/prepared';
 import { orNotFound } from '../platform/errors';
@@ -38,15 +38,17 @@ export function catchReader(name: string, { where, orderBy }: CatchQuery): Catch
   const read = prepared(name, (db) =>
     db
       .select({
-        ...shownColumns,
-        owner: authorColumns,
-        waterName: sql<string | null>`(select name from waters where waters.id = ${catches.waterId})`,
-        lat: spot(catches.lat),
-        lng: spot(catches.lng),
-        caughtAt: isoTime(catches.caughtAt),
-        createdAt: isoTime(catches.createdAt),
-        likedByMe: sql<boolean>`${catches.likeCount} > 0 and exists (
+        item: jsonObject({
+          ...shownColumns,
+          owner: jsonObject(authorColumns),
+          waterName: sql<string | null>`(select name from waters where waters.id = ${catches.waterId})`,
+          lat: spot(catches.lat),
+          lng: spot(catches.lng),
+          caughtAt: isoTime(catches.caughtAt),
+          createdAt: isoTime(catches.createdAt),
+          likedByMe: sql<boolean>`${catches.likeCount} > 0 and exists (
           select from likes where likes.catch_id = ${catches.id} and likes.user_id = ${viewerId})`,
+        }),
       })
       .from(catches)
       .innerJoin(users, eq(users.id, catches.ownerId))
@@ -54,7 +56,10 @@ export function catchReader(name: string, { where, orderBy }: CatchQuery): Catch
       .orderBy(...orderBy)
       .limit(sql.placeholder('limit')),
   );
-  return ({ db }, viewer, values) => read(db, { ...values, viewerId: idOrGuest(viewer) });
+  return async ({ db }, viewer, values) => {
+    const rows = await read(db, { ...values, viewerId: idOrGuest(viewer) });
+    return rows.map(({ item }) => item);
+  };
 }
 
 export type CatchLister = (
