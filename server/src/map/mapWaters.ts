@@ -6,20 +6,20 @@ import { prepared } from '../platform/database/prepared';
 import { speciesStamps, waterSpecies } from '../waters/tables';
 
 interface Lists {
-  byId: Map<string, HeldWater>;
+  placeById: Map<string, number>;
   bySpecies: Map<string, { stamp: string; list: Promise<HeldWater[]> }>;
 }
 
-const batch = 1000;
+const batch = 2000;
 
 /** They go with the catalogue when it is read again. */
 const keptLists = new WeakMap<HeldWater[], Lists>();
 
 function listsOf(all: HeldWater[]): Lists {
-  const lists = keptLists.get(all) ?? {
-    byId: new Map(all.map((water) => [water.id, water])),
-    bySpecies: new Map(),
-  };
+  const kept = keptLists.get(all);
+  if (kept) return kept;
+  const lists: Lists = { placeById: new Map(), bySpecies: new Map() };
+  all.forEach(({ id }, at) => lists.placeById.set(id, at));
   keptLists.set(all, lists);
   return lists;
 }
@@ -32,21 +32,29 @@ const readStamp = prepared('species_stamp', (db) =>
 );
 
 /** In batches, since an answer of megabytes leaves the process larger for good. */
-async function readWatersWith(db: Database, byId: Lists['byId'], species: string): Promise<HeldWater[]> {
+async function readWatersWith(db: Database, all: HeldWater[], species: string): Promise<HeldWater[]> {
   const { waterId } = waterSpecies;
-  const list: HeldWater[] = [];
+  const { placeById } = listsOf(all);
+  const isListed = new Uint8Array(all.length);
   let last: string | undefined;
   do {
-    const rows = await db
+    const next = db
       .select({ waterId })
       .from(waterSpecies)
       .where(and(eq(waterSpecies.species, species), last ? gt(waterId, last) : undefined))
       .orderBy(waterId)
-      .limit(batch);
-    list.push(...rows.flatMap((row) => byId.get(row.waterId) ?? []));
-    last = rows[batch - 1]?.waterId;
+      .limit(batch)
+      .as('next');
+    const [row] = await db
+      .select({ ids: sql<string[] | null>`json_agg(${next.waterId} order by ${next.waterId})` })
+      .from(next);
+    for (const id of row?.ids ?? []) {
+      const at = placeById.get(id);
+      if (at !== undefined) isListed[at] = 1;
+    }
+    last = row?.ids?.[batch - 1];
   } while (last);
-  return list.sort((a, b) => a.lat - b.lat);
+  return all.filter((_, at) => isListed[at]);
 }
 
 /** A species' stamp is read each time, so that a privacy change shows at once on every node. */
@@ -54,10 +62,10 @@ export async function mapWaters(context: AppContext, species?: string): Promise<
   const all = await heldWaters(context);
   if (!species) return all;
   const [{ stamp } = { stamp: '' }] = await readStamp(context.db, { species });
-  const { byId, bySpecies } = listsOf(all);
+  const { bySpecies } = listsOf(all);
   const kept = bySpecies.get(species);
   if (kept?.stamp === stamp) return kept.list;
-  const list = readWatersWith(context.db, byId, species).catch((error: unknown) => {
+  const list = readWatersWith(context.db, all, species).catch((error: unknown) => {
     bySpecies.delete(species);
     throw error;
   });
