@@ -28,3 +28,15 @@ export function firstInOrder<Item>(
   }
   return kept;
 }
+
+interface Named {
+  folded: string;
+}
+
+export const byName = (a: Named, b: Named): number =>
+  a.folded < b.folded ? -1 : Number(a.folded > b.folded);
+
+export function startingWith<Item extends Named>(sortedByName: readonly Item[], start: string): Item[] {
+  const firstFrom = (text: string): number => firstPassing(sortedByName, ({ folded }) => folded >= text);
+  return sortedByName.slice(firstFrom(start), firstFrom(`${start}\uFFFF`));
+}

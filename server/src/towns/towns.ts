@@ -1,6 +1,6 @@
 import { foldText } from '@petri/contract/folding';
 import { kilometresBetween, type Position } from '@petri/contract/geo';
-import { firstPassing } from '../platform/sortedLists';
+import { byName, startingWith } from '../platform/sortedLists';
 import geonames from './geonames.json';
 import { PositionGrid } from './positionGrid';
 import { states } from './states';
@@ -34,7 +34,7 @@ const towns: Town[] = geonames.towns.split('\n').map((line) => {
     population: Number(population),
   };
 });
-const townsByName = towns.toSorted((a, b) => (a.folded < b.folded ? -1 : Number(a.folded > b.folded)));
+const townsByName = towns.toSorted(byName);
 const townGrid = new PositionGrid(towns);
 const abroadGrid = new PositionGrid(
   geonames.abroad.split('\n').map((line) => {
@@ -43,15 +43,12 @@ const abroadGrid = new PositionGrid(
   }),
 );
 
-const firstFrom = (start: string): number => firstPassing(townsByName, ({ folded }) => folded >= start);
-
 /** Towns whose name starts with the text. Whole words come first ("Frankfurt"), then larger towns. */
 export function searchTowns(typed: string, limit: number): Town[] {
   const start = foldText(typed);
   if (start === '') return [];
   const isWhole = (town: Town): number => Number((town.folded[start.length] ?? ' ') === ' ');
-  return townsByName
-    .slice(firstFrom(start), firstFrom(`${start}\uFFFF`))
+  return startingWith(townsByName, start)
     .sort((a, b) => isWhole(b) - isWhole(a) || b.population - a.population)
     .slice(0, limit);
 }

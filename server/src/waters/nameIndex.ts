@@ -1,3 +1,5 @@
+import { byName, startingWith } from '../platform/sortedLists';
+
 /** The share of all trigrams, or of the typed text's alone, that two spellings of one name have in common. */
 const alike = { ofBoth: 0.3, ofTyped: 0.6 };
 
@@ -13,12 +15,24 @@ function trigramsIn(text: string): number[] {
 const wordTrigrams = (folded: string): Set<number> =>
   new Set(folded.split(' ').flatMap((word) => trigramsIn(`  ${word} `)));
 
+const nowhere = new Uint32Array();
+
+/** Counts each place once more, and lists those that reach `enough`. */
+function countPlaces(places: Uint32Array, counts: Uint8Array, enough: number, reached: number[]): void {
+  for (let next = 0; next < places.length; next++) {
+    const at = places[next] as number;
+    if (++(counts[at] as number) === enough) reached.push(at);
+  }
+}
+
 /** Finds folded names by any part or by a similar spelling, through the runs of three letters in them. */
 export class NameIndex<Item extends { folded: string }> {
   private readonly places = new Map<number, Uint32Array>();
   private readonly sizes: Uint16Array;
+  private readonly sortedByName: Item[];
 
   constructor(private readonly items: readonly Item[]) {
+    this.sortedByName = items.toSorted(byName);
     // Counted first, since growing lists would leave the process several times their size.
     const left = new Map<number, number>();
     this.sizes = Uint16Array.from(items, ({ folded }) => {
@@ -36,44 +50,28 @@ export class NameIndex<Item extends { folded: string }> {
     });
   }
 
-  /** Only the items with the rarest trigram can hold them all. */
-  private candidates(trigrams: number[], matches: (folded: string) => boolean): Item[] {
-    const [rarest] = trigrams.map((code) => this.places.get(code) ?? []).sort((a, b) => a.length - b.length);
-    if (!rarest) return this.items.filter(({ folded }) => matches(folded));
-    const found: Item[] = [];
-    for (const at of rarest) {
-      const item = this.items[at];
-      if (item && matches(item.folded)) found.push(item);
-    }
-    return found;
-  }
-
   startingWith(text: string): Item[] {
-    return this.candidates(
-      [...trigramsIn(`  ${text.split(' ')[0]}`), ...text.split(' ').flatMap(trigramsIn)],
-      (folded) => folded.startsWith(text),
-    );
+    return startingWith(this.sortedByName, text);
   }
 
+  /** Only the items with the rarest trigram can hold them all. */
   holdingEveryWord(text: string): Item[] {
     const words = text.split(' ');
-    return this.candidates(words.flatMap(trigramsIn), (folded) =>
-      words.every((word) => folded.includes(word)),
-    );
+    const lists = words.flatMap(trigramsIn).map((code) => this.places.get(code) ?? nowhere);
+    const [rarest] = lists.sort((a, b) => a.length - b.length);
+    const candidates = rarest ? Array.from(rarest, (at) => this.items[at] as Item) : this.items;
+    return candidates.filter(({ folded }) => words.every((word) => folded.includes(word)));
   }
 
   spelledAlike(text: string): { item: Item; likeness: number }[] {
     const typed = wordTrigrams(text);
     const inCommon = new Uint8Array(this.items.length);
-    for (const code of typed) {
-      const places = this.places.get(code) ?? [];
-      for (let next = 0; next < places.length; next++) (inCommon[places[next] as number] as number)++;
-    }
+    const fewest = Math.ceil(alike.ofBoth * typed.size);
+    const candidates: number[] = [];
+    for (const code of typed) countPlaces(this.places.get(code) ?? nowhere, inCommon, fewest, candidates);
     const found: { item: Item; likeness: number }[] = [];
-    const fewest = alike.ofBoth * typed.size;
-    for (let at = 0; at < inCommon.length; at++) {
+    for (const at of candidates) {
       const count = inCommon[at] as number;
-      if (count < fewest) continue;
       const likeness = count / (typed.size + (this.sizes[at] as number) - count);
       if (likeness >= alike.ofBoth || count / typed.size >= alike.ofTyped)
         found.push({ item: this.items[at] as Item, likeness });

@@ -5,7 +5,7 @@ import type { Water } from '@petri/contract/water';
 import type { searchWaters } from '@petri/contract/waters';
 import { heldWaters, inArea, type HeldWater } from '../catalogue/heldWaters';
 import type { AppContext } from '../platform/context';
-import { firstInOrder } from '../platform/sortedLists';
+import { byName, firstInOrder } from '../platform/sortedLists';
 import { searchTowns } from '../towns/towns';
 import { NameIndex } from './nameIndex';
 import { watersByIds } from './reading';
@@ -24,7 +24,6 @@ function indexOf(waters: HeldWater[]): NameIndex<HeldWater> {
   return index;
 }
 
-const byName: Order = (a, b) => (a.folded < b.folded ? -1 : Number(a.folded > b.folded));
 const narrowing = ({ lat }: Position): number => Math.cos((lat * Math.PI) / 180);
 
 /** In degrees of latitude, squared. */
