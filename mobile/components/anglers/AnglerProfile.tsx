@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CatchRow } from '@/components/catches/CatchRow';
+import { clubTitle } from '@/components/clubs/clubTitle';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -57,7 +58,7 @@ function Introduction({ angler, isOwn }: Props): ReactElement {
         <Panel rows>
           <ListRow
             icon={mdiAccountGroupOutline}
-            title={angler.clubName ?? t('chooseClub')}
+            title={angler.clubName === null ? t('chooseClub') : clubTitle(angler.clubName)}
             onPress={() => router.push(isOwn ? '/clubs' : `/club/${angler.clubId}`)}
           />
         </Panel>

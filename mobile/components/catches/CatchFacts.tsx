@@ -65,7 +65,7 @@ export function CatchFacts({ content, isOwn }: { content: CatchContent; isOwn: b
             subtitle={isOwn ? t(content.spotPublic ? 'spotShared' : 'spotPrivate') : t('spot')}
           />
         )}
-        {isOwn && <ListRow icon={mdiEyeOutline} title={t(content.visibility)} subtitle={t('visibility')} />}
+        {isOwn && <ListRow icon={mdiEyeOutline} title={t('visibility')} value={t(content.visibility)} />}
         {isKnownTerm('species', species) && (
           <ListRow
             icon={mdiChartBar}
