@@ -35,7 +35,7 @@ const config: ExpoConfig = {
   name: 'Petri',
   slug: 'petri',
   scheme: 'petri',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: page,
