@@ -82,7 +82,7 @@ configured.describe('with a provider and a mail server', () => {
       await button(page, 'Back to sign-in').click();
 
       await button(page, 'Continue with Verband').click();
-      await page.getByLabel('Account').fill('frieda');
+      await page.getByLabel('Account', { exact: true }).fill('frieda');
       await button(page, 'Allow').click();
       await expect(page).toHaveURL(`${server.url}/settings`);
       await expect(button(page, 'Sign out')).toBeVisible();
