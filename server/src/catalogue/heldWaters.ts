@@ -51,11 +51,14 @@ export function heldWaters(context: AppContext): Promise<HeldWater[]> {
   }));
 }
 
-export function inArea<Item extends Position>(southToNorth: readonly Item[], area: Area): Item[] {
+export function inArea<Item extends Position>(
+  southToNorth: readonly Item[],
+  area: Area,
+  passes: (item: Item, at: number) => boolean = () => true,
+): Item[] {
+  const start = firstPassing(southToNorth, ({ lat }) => lat >= area.south);
+  const end = firstPassing(southToNorth, ({ lat }) => lat > area.north);
   return southToNorth
-    .slice(
-      firstPassing(southToNorth, ({ lat }) => lat >= area.south),
-      firstPassing(southToNorth, ({ lat }) => lat > area.north),
-    )
-    .filter(({ lng }) => lng >= area.west && lng <= area.east);
+    .slice(start, end)
+    .filter((item, at) => passes(item, start + at) && item.lng >= area.west && item.lng <= area.east);
 }

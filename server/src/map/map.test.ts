@@ -8,6 +8,7 @@ import { inArea } from '../catalogue/heldWaters';
 import { catches } from '../catches/tables';
 import { pinsAt } from './clustering';
 import { packPins } from './packedPins';
+import { selectWaters } from './selection';
 import { pinsInView } from './view';
 
 describe('the map route', () => {
@@ -82,7 +83,7 @@ it('counts each water once and stays under 50 kB at any zoom', () => {
         lat: 47 + ((at * 0.618034) % 1) * spread,
         lng: 6 + ((at * 0.754878) % 1) * spread,
       })).sort((a, b) => a.lat - b.lat);
-      const pins = pinsInView(waters, { south: 46, west: 5, north: 56, east: 15, zoom });
+      const pins = pinsInView(selectWaters(waters), { south: 46, west: 5, north: 56, east: 15, zoom });
       expect(pins.reduce((sum, pin) => sum + pin.count, 0)).toBe(count);
       expect(Buffer.byteLength(JSON.stringify({ pins }))).toBeLessThan(50_000);
     }),

@@ -3,11 +3,14 @@ import { heldWaters, type HeldWater } from '../catalogue/heldWaters';
 import type { AppContext } from '../platform/context';
 import type { Database } from '../platform/database/database';
 import { prepared } from '../platform/database/prepared';
+import { firstPassing } from '../platform/sortedLists';
 import { speciesStamps, waterSpecies } from '../waters/tables';
+import { selectWaters, type Selection } from './selection';
 
 interface Lists {
-  placeById: Map<string, number>;
-  bySpecies: Map<string, { stamp: string; list: Promise<HeldWater[]> }>;
+  everything: Selection;
+  placeOf: (id: string) => number | undefined;
+  bySpecies: Map<string, { stamp: string; list: Promise<Selection> }>;
 }
 
 const batch = 2000;
@@ -15,11 +18,20 @@ const batch = 2000;
 /** They go with the catalogue when it is read again. */
 const keptLists = new WeakMap<HeldWater[], Lists>();
 
+/** A search in a sorted list, which takes a ninth of the memory of a Map. */
+function placeFinder(all: HeldWater[]): Lists['placeOf'] {
+  const idAt = (at: number): string => (all[at] as HeldWater).id;
+  const places = Uint32Array.from(all.keys()).sort((a, b) => (idAt(a) < idAt(b) ? -1 : 1));
+  return (id) => {
+    const place = places[firstPassing(places, (at) => idAt(at) >= id)];
+    return place !== undefined && idAt(place) === id ? place : undefined;
+  };
+}
+
 function listsOf(all: HeldWater[]): Lists {
   const kept = keptLists.get(all);
   if (kept) return kept;
-  const lists: Lists = { placeById: new Map(), bySpecies: new Map() };
-  all.forEach(({ id }, at) => lists.placeById.set(id, at));
+  const lists: Lists = { everything: selectWaters(all), placeOf: placeFinder(all), bySpecies: new Map() };
   keptLists.set(all, lists);
   return lists;
 }
@@ -32,9 +44,9 @@ const readStamp = prepared('species_stamp', (db) =>
 );
 
 /** In batches, since an answer of megabytes leaves the process larger for good. */
-async function readWatersWith(db: Database, all: HeldWater[], species: string): Promise<HeldWater[]> {
+async function readWatersWith(db: Database, all: HeldWater[], species: string): Promise<Selection> {
   const { waterId } = waterSpecies;
-  const { placeById } = listsOf(all);
+  const { placeOf } = listsOf(all);
   const isListed = new Uint8Array(all.length);
   let last: string | undefined;
   do {
@@ -49,18 +61,18 @@ async function readWatersWith(db: Database, all: HeldWater[], species: string): 
       .select({ ids: sql<string[] | null>`json_agg(${next.waterId} order by ${next.waterId})` })
       .from(next);
     for (const id of row?.ids ?? []) {
-      const at = placeById.get(id);
+      const at = placeOf(id);
       if (at !== undefined) isListed[at] = 1;
     }
     last = row?.ids?.[batch - 1];
   } while (last);
-  return all.filter((_, at) => isListed[at]);
+  return selectWaters(all, isListed);
 }
 
 /** A species' stamp is read each time, so that a privacy change shows at once on every node. */
-export async function mapWaters(context: AppContext, species?: string): Promise<HeldWater[]> {
+export async function mapWaters(context: AppContext, species?: string): Promise<Selection> {
   const all = await heldWaters(context);
-  if (!species) return all;
+  if (!species) return listsOf(all).everything;
   const [{ stamp } = { stamp: '' }] = await readStamp(context.db, { species });
   const { bySpecies } = listsOf(all);
   const kept = bySpecies.get(species);
