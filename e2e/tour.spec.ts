@@ -5,6 +5,7 @@ import { flawsOf } from './tour/flaws';
 import { findSamples, type Samples } from './tour/samples';
 import { screens } from './tour/screens';
 import { settling } from './tour/settle';
+import { stirTrouble } from './tour/troubles';
 import { clientFor } from './users';
 
 let demo: Awaited<ReturnType<typeof startDemo>>;
@@ -14,6 +15,7 @@ test.beforeAll(async () => {
   test.setTimeout(300_000);
   demo = await startDemo();
   samples = await findSamples(clientFor(demo.url));
+  await stirTrouble(demo.url, samples);
 });
 test.afterAll(() => demo.stop());
 

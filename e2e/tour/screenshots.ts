@@ -12,6 +12,7 @@ import { flawsOf } from './flaws';
 import { findSamples } from './samples';
 import { screens, type Visitor } from './screens';
 import { settling } from './settle';
+import { stirTrouble } from './troubles';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -80,6 +81,7 @@ const samples = await findSamples(clientFor(demo.url));
 const browser = await chromium.launch(launchOptions);
 try {
   for (const look of looks) {
+    if (look.state === 'full') await stirTrouble(demo.url, samples);
     for (const visitor of new Set(stops.map((stop) => stop.visitor)))
       await photograph(browser, visitor, look);
   }
