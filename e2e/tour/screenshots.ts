@@ -36,6 +36,9 @@ const wanted = new RegExp(`^(${positionals.join('|').replaceAll('*', '.*') || '.
 const stops = screens.filter(({ name }) => wanted.test(name));
 if (stops.length === 0) throw new Error(`The screens are: ${screens.map(({ name }) => name).join(' ')}`);
 
+/** The app tries a failed read twice more before it shows the error. */
+const retriesMs = 4000;
+
 /** A new account with the visitor's rights and nothing of its own. */
 async function newAccount(visitor: Visitor): Promise<SignedIn | null> {
   if (visitor === 'guest') return null;
@@ -66,9 +69,12 @@ async function photograph(browser: Browser, visitor: Visitor, { state, language,
       await goOffline(page);
       await page.reload();
     }
-    await settle().catch(() => faults.push('it keeps loading or changing'));
-    // Stored photos arrive without a request.
-    await page.waitForTimeout(400);
+    if (state === 'error') await page.waitForTimeout(retriesMs);
+    // Stored photos and lazily loaded parts arrive without a request.
+    await settle()
+      .then(() => page.waitForTimeout(400))
+      .then(settle)
+      .catch(() => faults.push('it keeps loading or changing'));
     const path = join(values.out, `${screen.name}-${state}-${language}-${width}.png`);
     await page.screenshot({ path });
     console.log([path, ...(await flawsOf(page)), ...faults.splice(0)].join('\n  '));
