@@ -10,6 +10,14 @@ export interface Samples {
   linkOf: (screen: TourScreen) => string;
 }
 
+export const linksTo =
+  (ids: Record<string, string>): Samples['linkOf'] =>
+  ({ link }) =>
+    link.replace(/:(\w+)/g, (_, name) => ids[name]!);
+
+export const findTourWater = async (api: ApiClient): Promise<string> =>
+  (await api(searchWaters, { query: { q: 'Rhein bei Düsseldorf' } })).items[0]!.id;
+
 /** Signs in to the demo's accounts, and finds what the tour's links point at. */
 export async function findSamples(api: ApiClient): Promise<Samples> {
   const signIn = (role: Visitor) =>
@@ -27,11 +35,11 @@ export async function findSamples(api: ApiClient): Promise<Samples> {
     club: angler.profile.clubId!,
     ownCatch: await catchOf(angler),
     otherCatch: await catchOf(pro),
-    water: (await api(searchWaters, { query: { q: 'Rhein bei Düsseldorf' } })).items[0]!.id,
+    water: await findTourWater(api),
     thread: (await api(listThreads, { query: { category: 'predators' } })).items[0]!.id,
   };
   return {
     sessions: { guest: null, newcomer, angler, pro, moderator },
-    linkOf: ({ link }) => link.replace(/:(\w+)/g, (_, name) => ids[name]!),
+    linkOf: linksTo(ids),
   };
 }

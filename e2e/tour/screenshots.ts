@@ -1,15 +1,15 @@
 // Writes NAME-STATE-LANGUAGE-WIDTH.png for screens of the tour; docs/app.md has the options.
-import { getMe, type SignedIn } from '@petri/contract/accounts';
 import { languages } from '@petri/contract/language';
-import { chromium, type Browser } from '@playwright/test';
+import { chromium } from '@playwright/test';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import * as z from 'zod';
 import { contextOptions, goOffline, launchOptions, watch } from '../browser';
-import { runPetri, startDemo } from '../server';
-import { clientFor, registerUser } from '../users';
+import { startDemo, startServer } from '../server';
+import { clientFor } from '../users';
+import { emptySamples } from './emptySamples';
 import { flawsOf } from './flaws';
-import { findSamples } from './samples';
+import { findSamples, type Samples } from './samples';
 import { screens, type Visitor } from './screens';
 import { settling } from './settle';
 import { stirTrouble } from './troubles';
@@ -39,20 +39,14 @@ if (stops.length === 0) throw new Error(`The screens are: ${screens.map(({ name 
 /** The app tries a failed read twice more before it shows the error. */
 const retriesMs = 4000;
 
-/** A new account with the visitor's rights and nothing of its own. */
-async function newAccount(visitor: Visitor): Promise<SignedIn | null> {
-  if (visitor === 'guest') return null;
-  const user = await registerUser(demo.url, 'Neu (Sample)');
-  const nextYear = `${new Date().getFullYear() + 1}-12-31`;
-  if (visitor === 'pro') await runPetri(demo.dataFolder, ['pro', 'grant', user.email, '--until', nextYear]);
-  if (visitor === 'moderator') await runPetri(demo.dataFolder, ['moderator', 'add', user.email]);
-  return { token: user.token, profile: await user.api(getMe, {}) };
-}
-
-async function photograph(browser: Browser, visitor: Visitor, { state, language, width }: (typeof looks)[0]) {
-  const session = state === 'empty' ? await newAccount(visitor) : samples.sessions[visitor];
+async function photograph(
+  url: string,
+  samples: Samples,
+  visitor: Visitor,
+  { state, language, width }: (typeof looks)[0],
+) {
   const context = await browser.newContext({
-    ...contextOptions(demo.url, session, language),
+    ...contextOptions(url, samples.sessions[visitor], language),
     viewport: { width: width === 'wide' ? 1280 : Number(width), height: Number(values.height) },
     serviceWorkers: state === 'offline' ? 'allow' : 'block',
   });
@@ -70,11 +64,9 @@ async function photograph(browser: Browser, visitor: Visitor, { state, language,
       await page.reload();
     }
     if (state === 'error') await page.waitForTimeout(retriesMs);
-    // Stored photos and lazily loaded parts arrive without a request.
-    await settle()
-      .then(() => page.waitForTimeout(400))
-      .then(settle)
-      .catch(() => faults.push('it keeps loading or changing'));
+    await settle().catch(() => faults.push('it keeps loading or changing'));
+    // Stored photos arrive without a request.
+    await page.waitForTimeout(400);
     const path = join(values.out, `${screen.name}-${state}-${language}-${width}.png`);
     await page.screenshot({ path });
     console.log([path, ...(await flawsOf(page)), ...faults.splice(0)].join('\n  '));
@@ -82,15 +74,21 @@ async function photograph(browser: Browser, visitor: Visitor, { state, language,
   await context.close();
 }
 
-const demo = await startDemo(values.data);
-const samples = await findSamples(clientFor(demo.url));
 const browser = await chromium.launch(launchOptions);
 try {
-  for (const look of looks) {
-    if (look.state === 'full') await stirTrouble(demo.url, samples);
-    for (const visitor of new Set(stops.map((stop) => stop.visitor)))
-      await photograph(browser, visitor, look);
+  for (const state of new Set(looks.map((look) => look.state))) {
+    const { url, dataFolder, stop } = await (state === 'empty' ? startServer() : startDemo(values.data));
+    try {
+      const samples = await (state === 'empty' ? emptySamples(url, dataFolder) : findSamples(clientFor(url)));
+      if (state === 'full') await stirTrouble(url, samples);
+      for (const look of looks.filter((look) => look.state === state)) {
+        for (const visitor of new Set(stops.map(({ visitor }) => visitor)))
+          await photograph(url, samples, visitor, look);
+      }
+    } finally {
+      await stop();
+    }
   }
 } finally {
-  await Promise.all([browser.close(), demo.stop()]);
+  await browser.close();
 }

@@ -1,6 +1,6 @@
 import { expect, type Page, type Request } from '@playwright/test';
 
-/** Gives a function that waits until the page has no request under way and no spinner, and stands still. */
+/** Gives a function that waits until the page has its heading, no open request or spinner, and stands still. */
 export function settling(page: Page): () => Promise<void> {
   const open = new Set<Request>();
   let started = 0;
@@ -17,7 +17,7 @@ export function settling(page: Page): () => Promise<void> {
     page.evaluate(async () => {
       await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
       const spinner = document.querySelector('[role=progressbar]:not([aria-valuenow])');
-      return !spinner && document.querySelector('[role=main] [role=button]') && document.body.innerHTML;
+      return !spinner && document.querySelector('[role=main] [role=heading]') && document.body.innerHTML;
     });
 
   async function isStill(): Promise<boolean> {
