@@ -7,9 +7,11 @@ import { firstPassing } from '../platform/sortedLists';
 import { speciesStamps, waterSpecies } from '../waters/tables';
 import { selectWaters, type Selection } from './selection';
 
+type PlaceOf = (id: string) => number | undefined;
+
 interface Lists {
   everything: Selection;
-  placeOf: (id: string) => number | undefined;
+  placeOf?: PlaceOf;
   bySpecies: Map<string, { stamp: string; list: Promise<Selection> }>;
 }
 
@@ -19,7 +21,7 @@ const batch = 2000;
 const keptLists = new WeakMap<HeldWater[], Lists>();
 
 /** A search in a sorted list, which takes a ninth of the memory of a Map. */
-function placeFinder(all: HeldWater[]): Lists['placeOf'] {
+function placeFinder(all: HeldWater[]): PlaceOf {
   const idAt = (at: number): string => (all[at] as HeldWater).id;
   const places = Uint32Array.from(all.keys()).sort((a, b) => (idAt(a) < idAt(b) ? -1 : 1));
   return (id) => {
@@ -31,7 +33,7 @@ function placeFinder(all: HeldWater[]): Lists['placeOf'] {
 function listsOf(all: HeldWater[]): Lists {
   const kept = keptLists.get(all);
   if (kept) return kept;
-  const lists: Lists = { everything: selectWaters(all), placeOf: placeFinder(all), bySpecies: new Map() };
+  const lists: Lists = { everything: selectWaters(all), bySpecies: new Map() };
   keptLists.set(all, lists);
   return lists;
 }
@@ -46,7 +48,7 @@ const readStamp = prepared('species_stamp', (db) =>
 /** In batches, since an answer of megabytes leaves the process larger for good. */
 async function readWatersWith(db: Database, all: HeldWater[], species: string): Promise<Selection> {
   const { waterId } = waterSpecies;
-  const { placeOf } = listsOf(all);
+  const placeOf = (listsOf(all).placeOf ??= placeFinder(all));
   const isListed = new Uint8Array(all.length);
   let last: string | undefined;
   do {
