@@ -74,21 +74,26 @@ async function photograph(
   await context.close();
 }
 
+async function photographOn(server: 'empty' | 'demo') {
+  const looksHere = looks.filter(({ state }) => (state === 'empty' ? 'empty' : 'demo') === server);
+  if (looksHere.length === 0) return;
+  const { url, dataFolder, stop } = await (server === 'demo' ? startDemo(values.data) : startServer());
+  try {
+    const samples = await (server === 'demo' ? findSamples(clientFor(url)) : emptySamples(url, dataFolder));
+    if (server === 'demo') await stirTrouble(url, samples);
+    for (const look of looksHere) {
+      for (const visitor of new Set(stops.map(({ visitor }) => visitor)))
+        await photograph(url, samples, visitor, look);
+    }
+  } finally {
+    await stop();
+  }
+}
+
 const browser = await chromium.launch(launchOptions);
 try {
-  for (const state of new Set(looks.map((look) => look.state))) {
-    const { url, dataFolder, stop } = await (state === 'empty' ? startServer() : startDemo(values.data));
-    try {
-      const samples = await (state === 'empty' ? emptySamples(url, dataFolder) : findSamples(clientFor(url)));
-      if (state === 'full') await stirTrouble(url, samples);
-      for (const look of looks.filter((look) => look.state === state)) {
-        for (const visitor of new Set(stops.map(({ visitor }) => visitor)))
-          await photograph(url, samples, visitor, look);
-      }
-    } finally {
-      await stop();
-    }
-  }
+  await photographOn('empty');
+  await photographOn('demo');
 } finally {
   await browser.close();
 }
