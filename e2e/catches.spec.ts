@@ -1,9 +1,8 @@
 import { getCatch } from '@petri/contract/catches';
-import { searchWaters } from '@petri/contract/waters';
 import sharp from 'sharp';
 import { button, catchesOf, chooseFiles, fillInPike, jpeg, save, shown } from './catchSteps';
 import { expect, goOffline, test } from './fixtures';
-import { drawPhoto } from './users';
+import { drawPhoto, findWater } from './users';
 
 test('Acceptance 2: a catch saved offline survives a reload and is published on reconnect', async ({
   newUser,
@@ -57,9 +56,9 @@ test('Acceptance 7: another angler sees the water of a private spot, and no coor
   publishCatch,
 }) => {
   const [anna, bernd] = [await newUser('Anna'), await newUser('Bernd')];
-  const [water] = (await bernd.api(searchWaters, { query: { q: 'Müritz' } })).items;
+  const water = await findWater(bernd.api, 'Müritz');
   const pike = await publishCatch(bernd, {
-    waterId: water!.id,
+    waterId: water.id,
     lat: 53.41237,
     lng: 12.68914,
     spotPublic: false,
@@ -68,7 +67,7 @@ test('Acceptance 7: another angler sees the water of a private spot, and no coor
   const owner = await openAs(bernd, `/catch/${pike.id}`);
   await expect(owner.getByText('53.41237, 12.68914')).toBeVisible();
   const page = await openAs(anna, `/catch/${pike.id}`);
-  await expect(page.getByText(water!.name)).toBeVisible();
+  await expect(page.getByText(water.name)).toBeVisible();
   await expect(page.locator('body')).not.toContainText(/53[.,]41|12[.,]68/);
   expect(await anna.api(getCatch, { params: { id: pike.id } })).toMatchObject({ lat: null, lng: null });
 });
@@ -145,25 +144,25 @@ test('the nearest water can be chosen offline, and a second catch takes three ta
   openAs,
 }) => {
   const anna = await newUser();
-  const [water] = (await anna.api(searchWaters, { query: { q: 'Müritz' } })).items;
-  const geolocation = { latitude: water!.lat, longitude: water!.lng };
+  const water = await findWater(anna.api, 'Müritz');
+  const geolocation = { latitude: water.lat, longitude: water.lng };
   const page = await openAs(anna, '/catch/new', { geolocation, permissions: ['geolocation'] });
-  await expect(button(page, water!.name)).toBeVisible();
+  await expect(button(page, water.name)).toBeVisible();
   await goOffline(page);
   await fillInPike(page);
   await button(page, /^Water/).click();
   await button(page, 'Nearest water').click();
-  await button(page, new RegExp(`^${water!.name}.*0 km`))
+  await button(page, new RegExp(`^${water.name}.*0 km`))
     .first()
     .click();
   await save(page);
 
   await page.goto('/catch/new');
   await fillInPike(page);
-  await button(page, water!.name).click();
+  await button(page, water.name).click();
   await save(page);
   await page.context().setOffline(false);
-  await expect.poll(() => catchesOf(anna)).toMatchObject([{ waterId: water!.id }, { waterId: water!.id }]);
+  await expect.poll(() => catchesOf(anna)).toMatchObject([{ waterId: water.id }, { waterId: water.id }]);
 });
 
 test('an edit reorders the photos, and Delete asks first', async ({ newUser, openAs }) => {

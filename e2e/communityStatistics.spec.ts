@@ -1,5 +1,5 @@
-import { searchWaters } from '@petri/contract/waters';
 import { expect, test } from './fixtures';
+import { findWater } from './users';
 
 test('a guest sees the figures of a species from its tenth catch on', async ({
   newUser,
@@ -7,9 +7,9 @@ test('a guest sees the figures of a species from its tenth catch on', async ({
   publishCatch,
 }) => {
   const anna = await newUser();
-  const [water] = (await anna.api(searchWaters, { query: { q: 'Staffelsee' } })).items;
+  const water = await findWater(anna.api, 'Staffelsee');
   // No other test catches this species or at this water, and all tests share one server.
-  const burbot = { species: 'burbot', waterId: water!.id };
+  const burbot = { species: 'burbot', waterId: water.id };
   const shared = {
     ...burbot,
     bait: 'Blinker',
@@ -30,5 +30,5 @@ test('a guest sees the figures of a species from its tenth catch on', async ({
   await expect(page.getByText('Sonstige')).toBeVisible();
   await expect(page.getByText('Omas Teig')).toHaveCount(0);
   await expect(page.getByText('Stelle 1 · 6 Fänge')).toBeVisible();
-  await expect(page.getByRole('button', { name: `${water!.name}, 10 Fänge` })).toBeVisible();
+  await expect(page.getByRole('button', { name: `${water.name}, 10 Fänge` })).toBeVisible();
 });

@@ -1,8 +1,8 @@
-import { searchWaters } from '@petri/contract/waters';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { button, chooseImperialUnits, fillInPike, save, shown } from './catchSteps';
 import { expect, goOffline, test } from './fixtures';
+import { findWater } from './users';
 
 const statistics = '/logbook?segment=statistics';
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
@@ -64,11 +64,11 @@ test('shows a finding, filters by species and exports the year', async ({
   publishCatch,
 }) => {
   const anna = await newUser();
-  const [water] = (await anna.api(searchWaters, { query: { q: 'Müritz' } })).items;
+  const water = await findWater(anna.api, 'Müritz');
   const year = new Date().getFullYear() - 1;
   for (const hour of [20, 20, 21, 22, '06']) {
     const caughtAt = `${year}-07-01T${hour}:30:00+02:00`;
-    await publishCatch(anna, { species: 'zander', caughtAt, waterId: water!.id, weightKg: 2.5 });
+    await publishCatch(anna, { species: 'zander', caughtAt, waterId: water.id, weightKg: 2.5 });
   }
   await publishCatch(anna, { caughtAt: `${year}-03-01T12:00:00Z` });
   const page = await openAs(anna, statistics);
@@ -84,7 +84,7 @@ test('shows a finding, filters by species and exports the year', async ({
   await button(page, `Export ${year} as CSV`).click();
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv).toMatch(/^\ufeffDate;Water;/);
-  expect(csv).toContain(`01.07.${year};${water!.name};Zander;;2,5;;\r\n`);
+  expect(csv).toContain(`01.07.${year};${water.name};Zander;;2,5;;\r\n`);
 });
 
 test('a new best is pointed out to its owner, in the chosen units', async ({

@@ -1,6 +1,6 @@
 import { openThread, listPosts } from '@petri/contract/forum';
-import { searchWaters } from '@petri/contract/waters';
 import { expect, test } from './fixtures';
+import { findWater } from './users';
 
 test('a thread, a comment and a review that were not sent are there after a restart', async ({
   newUser,
@@ -22,8 +22,8 @@ test('a thread, a comment and a review that were not sent are there after a rest
   await expect(field('Write a comment')).toHaveValue('');
   expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain(':comment:');
 
-  const [water] = (await anna.api(searchWaters, { query: { q: 'Tegernsee' } })).items;
-  await page.goto(`/water/${water!.id}?tab=reviews`);
+  const water = await findWater(anna.api, 'Tegernsee');
+  await page.goto(`/water/${water.id}?tab=reviews`);
   await page.getByRole('button', { name: 'Write a review' }).click();
   await field('Your experience').fill('Cold and clear');
   await page.reload();

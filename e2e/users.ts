@@ -1,6 +1,7 @@
 import { register, type SignedIn } from '@petri/contract/accounts';
 import { saveCatch, type Catch, type CatchInput } from '@petri/contract/catches';
 import { uploadMedia } from '@petri/contract/media';
+import { searchWaters } from '@petri/contract/waters';
 import { randomUUID } from 'node:crypto';
 import { createRequire } from 'node:module';
 import sharp from 'sharp';
@@ -27,6 +28,10 @@ export async function registerUser(serverUrl: string, displayName = 'Anna Angler
   const credentials = { email: `${randomUUID()}@example.org`, password: 'tight lines 1' };
   const session = await clientFor(serverUrl)(register, { body: { ...credentials, displayName } });
   return { ...credentials, ...session, id: session.profile.id, api: clientFor(serverUrl, session.token) };
+}
+
+export async function findWater(api: ApiClient, name: string) {
+  return (await api(searchWaters, { query: { q: name } })).items[0]!;
 }
 
 /** A drawn JPEG. */

@@ -1,13 +1,12 @@
-import { searchWaters } from '@petri/contract/waters';
 import { expect, goOffline, test } from './fixtures';
-import { drawPhoto } from './users';
+import { drawPhoto, findWater } from './users';
 
 test('Acceptance 10: a water without a gauge says that it has no level data', async ({
   guestApi,
   newUser,
   openAs,
 }) => {
-  const water = (await guestApi(searchWaters, { query: { q: 'Walchensee' } })).items[0]!;
+  const water = await findWater(guestApi, 'Walchensee');
   expect(water.gaugeId).toBeNull();
   const page = await openAs(await newUser(), `/water/${water.id}`);
   await page.getByRole('tab', { name: 'Levels' }).click();
@@ -37,7 +36,7 @@ test('an angler reviews a water, edits the review and saves the water', async ({
   newUser,
   openAs,
 }) => {
-  const water = (await guestApi(searchWaters, { query: { q: 'Ammersee' } })).items[0]!;
+  const water = await findWater(guestApi, 'Ammersee');
   const page = await openAs(await newUser(), `/water/${water.id}?tab=reviews`);
   const save = page.getByRole('button', { name: 'Save', exact: true });
   await page.getByRole('button', { name: 'Write a review' }).click();
@@ -67,7 +66,7 @@ test("an added picture and a public catch's species show in the water's row", as
   publishCatch,
 }) => {
   const anna = await newUser();
-  const water = (await anna.api(searchWaters, { query: { q: 'Kochelsee' } })).items[0]!;
+  const water = await findWater(anna.api, 'Kochelsee');
   await publishCatch(anna, { waterId: water.id, species: 'tench' });
   const page = await openAs(anna, `/water/${water.id}`);
   const chooser = page.waitForEvent('filechooser');

@@ -1,11 +1,13 @@
 import { hourMs } from '@petri/contract/berlinTime';
 import { triggerSandboxEvent } from '@petri/contract/billing';
-import { saveWater, searchWaters } from '@petri/contract/waters';
+import { saveWater } from '@petri/contract/waters';
 import { startOfHour } from '@petri/contract/weather';
 import type { Page } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 import { weatherCsv } from '../server/testing/weatherCsv';
 import { expect, goOffline, test as base } from './fixtures';
+import { inDays } from './time';
+import { findWater } from './users';
 
 const waterName = 'Chiemsee';
 const paidRequest = /\/api\/v1\/waters\/.*\/(weather|forecast|levels)/;
@@ -13,7 +15,7 @@ const paidRequest = /\/api\/v1\/waters\/.*\/(weather|forecast|levels)/;
 const test = base.extend<{ waterId: string }>({
   /** A starter water with 72 hours of weather, so that 48 remain when the hour turns during a test. */
   async waterId({ guestApi, petri }, use, testInfo) {
-    const { id, lat, lng } = (await guestApi(searchWaters, { query: { q: waterName } })).items[0]!;
+    const { id, lat, lng } = await findWater(guestApi, waterName);
     const from = new Date(startOfHour(Date.now()) - hourMs).toISOString();
     const file = testInfo.outputPath('weather.csv');
     await writeFile(file, weatherCsv({ lat, lng, from, hours: 72 }));
@@ -29,7 +31,6 @@ const hourRows = (page: Page) =>
     .getByRole('table', { name: 'Hourly forecast' })
     .getByRole('row')
     .filter({ has: page.getByRole('rowheader') });
-const inDays = (days: number) => new Date(Date.now() + days * 24 * hourMs).toISOString();
 
 test('Acceptance 8: without Pro the Weather tab shows the prompt and requests no forecast', async ({
   newUser,

@@ -1,7 +1,8 @@
 import { signedOutCode } from '@petri/contract/socket';
 import { expect, test } from 'vitest';
-import { foundClub, publishCatch, textsOf, tomorrow } from './anglers';
+import { foundClub, publishCatch, textsOf } from './anglers';
 import { bucket, useCluster } from './cluster';
+import { inDays } from '../time';
 
 // Each change is made on node a, after b has served the angler. b must know of it at the very next request.
 const cluster = useCluster();
@@ -46,7 +47,7 @@ test('a ban and its end', async () => {
   const { a, b, anna, ben, annas, club } = await chatAcrossNodes();
   await cluster.petri(['moderator', 'add', ben.email]);
   const follow = () => b.request('PUT', `/anglers/${ben.id}/follow`, { as: anna });
-  await a.ok('PUT', `/moderation/bans/${anna.id}`, { as: ben, body: { until: tomorrow(), reason: 'Spam' } });
+  await a.ok('PUT', `/moderation/bans/${anna.id}`, { as: ben, body: { until: inDays(1), reason: 'Spam' } });
   club.say(annas, 'while banned');
   expect(await follow()).toMatchObject({ status: 403, body: { error: { code: 'banned' } } });
   expect((await annas.next('error')).code).toBe('banned');
@@ -101,7 +102,7 @@ test('the start and the end of Pro', async () => {
       [a, b].map(async (node) => (await node.request('GET', `/waters/${water.id}/weather`, { as })).status),
     );
   expect(await statuses()).toEqual([403, 403]);
-  await cluster.petri(['pro', 'grant', as.email, '--until', tomorrow()]);
+  await cluster.petri(['pro', 'grant', as.email, '--until', inDays(1)]);
   expect(await statuses()).toEqual([200, 200]);
   await cluster.petri(['pro', 'grant', as.email, '--until', '2020-01-01T00:00:00Z']);
   expect(await statuses()).toEqual([403, 403]);

@@ -7,8 +7,6 @@ import type { Node } from './cluster';
 
 export type Socket = Awaited<ReturnType<typeof openSocket>>;
 
-export const tomorrow = () => new Date(Date.now() + 86_400_000).toISOString();
-
 export async function uploadPhoto(node: Node, as: Account, colour?: string): Promise<string> {
   return (await node.ok('POST', '/media', { as, body: photoForm(await testPhoto(900, 600, colour)) })).key;
 }

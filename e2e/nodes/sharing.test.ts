@@ -7,8 +7,9 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import starterWaters from '../../server/src/catalogue/starterWaters.json';
 import { scratchFile } from '../../server/testing/scratchFiles';
 import { weatherCsv } from '../../server/testing/weatherCsv';
-import { connectFollower, publishCatch, tomorrow, uploadPhoto } from './anglers';
+import { connectFollower, publishCatch, uploadPhoto } from './anglers';
 import { bucket, useCluster, type Node } from './cluster';
+import { inDays } from '../time';
 
 // Holds its answers back, so that the refresh is still running when both nodes are asked.
 const weatherReads: (() => void)[] = [];
@@ -32,7 +33,7 @@ test('two nodes that start at once on an empty database load the catalogue once'
 test('one node reads the weather source, and both serve what it read', async () => {
   const { a, b } = cluster;
   const as = await a.register();
-  await cluster.petri(['pro', 'grant', as.email, '--until', tomorrow()]);
+  await cluster.petri(['pro', 'grant', as.email, '--until', inDays(1)]);
   const [water] = (await a.ok('GET', '/waters?q=Müggelsee')).items;
   const weatherAt = (node: Node) => node.ok('GET', `/waters/${water.id}/weather`, { as });
   expect(await Promise.all([a, b].map(weatherAt))).toMatchObject([{ hours: [] }, { hours: [] }]);

@@ -2,6 +2,7 @@ import { getMe, type SignedIn } from '@petri/contract/accounts';
 import { addClub, joinClub } from '@petri/contract/clubs';
 import { randomUUID } from 'node:crypto';
 import { runPetri } from '../server';
+import { inDays } from '../time';
 import { registerUser, type User } from '../users';
 import { findTourWater, linksTo, type Samples } from './samples';
 
@@ -14,8 +15,7 @@ export async function emptySamples(url: string, dataFolder: string): Promise<Sam
     register(),
     register(),
   ]);
-  const nextYear = `${new Date().getFullYear() + 1}-12-31`;
-  await runPetri(dataFolder, ['pro', 'grant', pro.email, '--until', nextYear]);
+  await runPetri(dataFolder, ['pro', 'grant', pro.email, '--until', inDays(365)]);
   await runPetri(dataFolder, ['moderator', 'add', moderator.email]);
   const club = await angler.api(addClub, { body: { name: 'Neuer Verein (Sample)', region: 'Hessen' } });
   await angler.api(joinClub, { params: { id: club.id } });

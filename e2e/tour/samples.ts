@@ -1,8 +1,8 @@
 import { login, type SignedIn } from '@petri/contract/accounts';
 import { listAnglerCatches } from '@petri/contract/catches';
 import { listThreads } from '@petri/contract/forum';
-import { searchWaters } from '@petri/contract/waters';
 import type { ApiClient } from '../../mobile/services/apiClient';
+import { findWater } from '../users';
 import type { TourScreen, Visitor } from './screens';
 
 export interface Samples {
@@ -16,7 +16,7 @@ export const linksTo =
     link.replace(/:(\w+)/g, (_, name) => ids[name]!);
 
 export const findTourWater = async (api: ApiClient): Promise<string> =>
-  (await api(searchWaters, { query: { q: 'Rhein bei Düsseldorf' } })).items[0]!.id;
+  (await findWater(api, 'Rhein bei Düsseldorf')).id;
 
 /** Signs in to the demo's accounts, and finds what the tour's links point at. */
 export async function findSamples(api: ApiClient): Promise<Samples> {

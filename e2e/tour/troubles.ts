@@ -1,12 +1,11 @@
 import { sendFeedback } from '@petri/contract/feedback';
 import { banAngler, blockAngler, createReport, hideContent, listBans } from '@petri/contract/moderation';
 import { addComment } from '@petri/contract/social';
+import { inDays } from '../time';
 import { clientFor, publishCatch, registerUser } from '../users';
 import type { Samples } from './samples';
 
-const month = 30 * 86_400_000;
-
-/** Fills the lists that the peaceful demo leaves empty: reports, hidden content, bans, feedback and blocks. */
+/** Fills the lists that the demo leaves empty: hidden content, bans, feedback and blocks. */
 export async function stirTrouble(url: string, { sessions }: Samples): Promise<void> {
   const angler = clientFor(url, sessions.angler!.token);
   const moderator = clientFor(url, sessions.moderator!.token);
@@ -23,7 +22,7 @@ export async function stirTrouble(url: string, { sessions }: Samples): Promise<v
   await moderator(hideContent, { body: ofCatch });
 
   const params = { id: advertiser.id };
-  await moderator(banAngler, { params, body: { until: new Date(Date.now() + month).toISOString(), reason } });
+  await moderator(banAngler, { params, body: { until: inDays(30), reason } });
   await angler(blockAngler, { params });
   await angler(sendFeedback, {
     body: { text: 'Unser Vereinsteich fehlt auf der Karte. Könnt ihr ihn eintragen?', device: 'Sample' },

@@ -1,0 +1,3 @@
+import { dayMs } from '@petri/contract/berlinTime';
+
+export const inDays = (days: number): string => new Date(Date.now() + days * dayMs).toISOString();
